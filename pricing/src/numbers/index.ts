@@ -1,0 +1,4 @@
+export * from './format';
+export * from './language';
+export * from './parse';
+export * from './range';
