@@ -1,0 +1,123 @@
+import { packageName } from '../estimate/billingName';
+import { isNest, type Field, type FieldTable } from '../fields/field';
+import {
+  LABEL_FIELDS,
+  LIST_FIELDS,
+  PACKAGE_FIELDS,
+  PLAN_FIELDS,
+  PROVIDER_FIELDS,
+  TARIFF_FIELDS,
+  VIGNETTE_FIELDS,
+  ZONE_FIELDS,
+} from '../fields/tables';
+import type { Words } from '../numbers/language';
+import { defaultPlans } from '../schema/identity';
+import type { DraftList, Plan, Provider, Tariff, Vignette } from '../schema/priceList';
+
+/** A list as a tree in which everything is found by id, so that order means nothing. */
+export interface Outline {
+  /** Unique among its siblings. */
+  key: string;
+  /** How a person would point at it. */
+  name: Words | string | null;
+  item: object;
+  fields: FieldTable;
+  /** The field that speaks for the whole item when it comes or goes. */
+  headline: string;
+  children: Outline[];
+  provider?: Provider;
+}
+
+export interface Reading {
+  field: Field;
+  value: string | null;
+}
+
+export function outlineList(list: DraftList): Outline {
+  const { version, publishedAt, validatedAt, currency, ...item } = list;
+  return outline('', null, item, LIST_FIELDS, '', [
+    ...list.providers.map(outlineProvider),
+    ...outlineVignettes(list.vignettes),
+    ...(['categoryLabels', 'eligibilityLabels'] as const).flatMap(key =>
+      (list[key] ?? []).map(label =>
+        outline(`${key}/${label.id}`, label, label, LABEL_FIELDS, 'en'),
+      ),
+    ),
+  ]);
+}
+
+/** An item's own values as text, by key. Those of a nested object count as its own. */
+export function readingsOf(item: unknown, fields: FieldTable, prefix = ''): [string, Reading][] {
+  return Object.entries(fields).flatMap(([key, entry]): [string, Reading][] => {
+    const value = (item as Record<string, Stored> | undefined)?.[key];
+    if (isNest(entry)) {
+      return entry.holds === 'object' ? readingsOf(value, entry.fields, `${key}.`) : [];
+    }
+    return [[prefix + key, { field: entry, value: asText(value ?? entry.whenAbsent) }]];
+  });
+}
+
+type Stored = string | number | boolean | string[] | null | undefined;
+
+function asText(value: Stored): string | null {
+  if (Array.isArray(value)) {
+    return [...value].sort().join(', ') || null;
+  }
+  return value?.toString() ?? null;
+}
+
+function outlineProvider(provider: Provider): Outline {
+  const defaults = defaultPlans(provider);
+  const children = [
+    ...provider.zones.map(zone =>
+      outline(`zones/${zone.id}`, zone.name, zone, ZONE_FIELDS, 'feeHuf'),
+    ),
+    ...provider.plans.map(plan =>
+      outlinePlan({ ...plan, isDefault: defaults.includes(plan) }, provider),
+    ),
+  ];
+  const key = `providers/${provider.id}`;
+  return { ...outline(key, null, provider, PROVIDER_FIELDS, 'name', children), provider };
+}
+
+function outlinePlan(plan: Plan, provider: Provider): Outline {
+  const zoneFees = Object.entries(plan.zoneFeesHuf ?? {}).map(([zoneId, value]) => {
+    const name = provider.zones.find(zone => zone.id === zoneId)?.name ?? zoneId;
+    const { fields } = PLAN_FIELDS.zoneFeesHuf;
+    return outline(`zoneFeesHuf/${zoneId}`, name, { value }, fields, 'value');
+  });
+  return outline(`plans/${plan.id}`, plan.name, plan, PLAN_FIELDS, 'name', [
+    ...zoneFees,
+    ...plan.vehicleTariffs.map(outlineTariff),
+  ]);
+}
+
+function outlineTariff(tariff: Tariff): Outline {
+  const key = `vehicleTariffs/${tariff.id}`;
+  return outline(key, tariff.vehicleModel, tariff, TARIFF_FIELDS, 'vehicleModel', [
+    ...tariff.packages.map(pkg =>
+      outline(`packages/${pkg.id}`, packageName(pkg.durationMin), pkg, PACKAGE_FIELDS, 'priceHuf'),
+    ),
+    ...outlineVignettes(tariff.vignettes),
+  ]);
+}
+
+/** Vignettes have no id. They are known by their days, and of two alike only the cheaper counts. */
+function outlineVignettes(vignettes: Vignette[] = []): Outline[] {
+  const dearestFirst = [...vignettes].sort((a, b) => b.priceHuf - a.priceHuf);
+  return [...new Map(dearestFirst.map(one => [one.days, one]))].map(([days, vignette]) => {
+    const name = { en: `${days}-day vignette`, hu: `${days} napos matrica` };
+    return outline(`vignettes/${days}`, name, vignette, VIGNETTE_FIELDS, 'priceHuf');
+  });
+}
+
+function outline(
+  key: string,
+  name: Outline['name'],
+  item: object,
+  fields: FieldTable,
+  headline: string,
+  children: Outline[] = [],
+): Outline {
+  return { key, name, item, fields, headline, children };
+}

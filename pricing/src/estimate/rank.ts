@@ -1,0 +1,99 @@
+import type { Trip } from '../schema/trip';
+import { cheapestOffer } from './cheapest';
+import { betterOffer, compareOffers, type Offer } from './option';
+import type { PreparedList, PreparedPlan, PreparedProvider, Vehicle } from './prepared';
+import { enabledProviders, planAccess, type PlanAccess, type Profile } from './profile';
+
+/** One vehicle's cheapest offer under the plans that a person can use. */
+export interface Row extends Offer {
+  vehicle: Vehicle;
+  /** False when `overCap` or `zoneNotServed`. */
+  available: boolean;
+  overCap: boolean;
+  zoneNotServed: boolean;
+  /** The same vehicle for less, under a plan that the person can't use now. */
+  alternative: Offer | null;
+}
+
+type AccessByPlan = Map<PreparedPlan, PlanAccess>;
+
+/** One row for each vehicle: the available ones first, cheapest first. */
+export function rankTrip(list: PreparedList, trip: Trip, profile: Profile): Row[] {
+  const rows: Row[] = [];
+  for (const provider of enabledProviders(list, profile)) {
+    const access = accessByPlan(provider, profile);
+    for (const vehicle of provider.vehicles) {
+      const row = rowOf(vehicle, trip, access);
+      if (row) {
+        rows.push(row);
+      }
+    }
+  }
+  return rows.sort(compareRows);
+}
+
+/** The row that `rankTrip` gives this vehicle, or null when no usable plan offers it. */
+export function priceVehicle(vehicle: Vehicle, trip: Trip, profile: Profile): Row | null {
+  return rowOf(vehicle, trip, accessByPlan(vehicle.provider, profile));
+}
+
+/** No categories means all of them. */
+export function inCategories(vehicle: Vehicle, categories: readonly string[]): boolean {
+  return categories.length === 0 || categories.includes(vehicle.category);
+}
+
+/** The cheapest of ranked rows that can really be had. */
+export function cheapestRow(rows: readonly Row[], categories: readonly string[] = []): Row | null {
+  return rows.find(row => row.available && inCategories(row.vehicle, categories)) ?? null;
+}
+
+export function servesEndZone(provider: PreparedProvider, trip: Trip): boolean {
+  return trip.zoneId === null || provider.zones.has(trip.zoneId);
+}
+
+function compareRows(a: Row, b: Row): number {
+  if (a.available !== b.available) {
+    return a.available ? -1 : 1;
+  }
+  return compareOffers(a, b);
+}
+
+function accessByPlan(provider: PreparedProvider, profile: Profile): AccessByPlan {
+  return new Map(provider.plans.map(plan => [plan, planAccess(plan, profile)]));
+}
+
+function rowOf(vehicle: Vehicle, trip: Trip, access: AccessByPlan): Row | null {
+  let usable: Offer | null = null;
+  let beyondCap: Offer | null = null;
+  let open: Offer | null = null;
+  let restricted: Offer | null = null;
+  for (const tariff of vehicle.tariffs) {
+    const standing = access.get(tariff.plan);
+    if (trip.durationMin > tariff.maxDurationMin) {
+      if (standing === 'usable') {
+        beyondCap = betterOffer(beyondCap, cheapestOffer(tariff, trip));
+      }
+    } else if (standing === 'usable') {
+      usable = betterOffer(usable, cheapestOffer(tariff, trip));
+    } else if (standing === 'open') {
+      open = betterOffer(open, cheapestOffer(tariff, trip));
+    } else {
+      restricted = betterOffer(restricted, cheapestOffer(tariff, trip));
+    }
+  }
+
+  const offer = usable ?? beyondCap;
+  if (!offer) {
+    return null;
+  }
+  const { tariff, option, totalHuf } = offer;
+  const overCap = usable === null;
+  const zoneNotServed = !servesEndZone(vehicle.provider, trip);
+  const available = !overCap && !zoneNotServed;
+  const alternative = available ? (ifBelow(open, totalHuf) ?? ifBelow(restricted, totalHuf)) : null;
+  return { tariff, option, totalHuf, vehicle, available, overCap, zoneNotServed, alternative };
+}
+
+function ifBelow(offer: Offer | null, totalHuf: number): Offer | null {
+  return offer && offer.totalHuf < totalHuf ? offer : null;
+}

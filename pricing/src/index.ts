@@ -1,0 +1,5 @@
+export * from './diff';
+export * from './estimate';
+export * from './fields';
+export * from './numbers';
+export * from './schema';
