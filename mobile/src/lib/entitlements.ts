@@ -1,0 +1,4 @@
+/** What the user has paid for. Mennyi is free, so nothing asks yet. */
+export interface Entitlements {
+  getTier(): Promise<'free'>;
+}
