@@ -1,0 +1,8 @@
+import type { PriceList } from '@mennyi/pricing';
+import budapest from './budapest.json';
+
+export * from './builders';
+export * from './scaledList';
+
+/** Three Budapest providers. The figures are not current tariffs: see README.md. */
+export const sampleList = budapest as PriceList;
