@@ -10,7 +10,7 @@ export interface KeyValueStorage {
 }
 
 export interface Network {
-  /** True only when the device knows that it has no connection. */
+  /** True only when the device knows that it has no connection. Never rejects. */
   isOffline(): Promise<boolean>;
   /** Returns the function that ends the subscription. */
   subscribe(listener: (offline: boolean) => void): () => void;

@@ -1,0 +1,3 @@
+export * from './fakePriceService';
+export * from './freeEntitlements';
+export * from './memoryStorage';
