@@ -1,3 +1,4 @@
+export * from './advice';
 export * from './diff';
 export * from './estimate';
 export * from './fields';
