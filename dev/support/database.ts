@@ -1,9 +1,10 @@
+import { readEnvironment } from '@mennyi/backend/src/config/environment';
 import { failureReason } from '@mennyi/backend/src/database';
 import { randomUUID } from 'node:crypto';
 import { Client } from 'pg';
 
 const SERVER_URL =
-  process.env.TEST_DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/postgres';
+  readEnvironment().TEST_DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/postgres';
 
 export interface TestDatabase {
   url: string;

@@ -1,0 +1,54 @@
+import type { INestApplication, NestApplicationOptions } from '@nestjs/common';
+import { ConfigService, type ConfigModuleOptions } from '@nestjs/config';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import helmet from 'helmet';
+import { AppModule } from './app.module';
+import type { ServerSettings } from './config/settings';
+
+const REQUEST_TIMEOUT_MS = 30_000;
+const SHUTDOWN_GRACE_MS = 3_000;
+
+/** Resolves once it listens. Where the settings come from is the entry point's choice. */
+export async function startServer(
+  config: ConfigModuleOptions,
+  logger: NestApplicationOptions['logger'],
+): Promise<INestApplication> {
+  const app = await NestFactory.create<NestFastifyApplication>(
+    await AppModule.forRoot(config),
+    createAdapter(),
+    { logger, bodyParser: false, abortOnError: false },
+  );
+  app.enableCors({ origin: '*', methods: ['GET', 'HEAD'] });
+  const settings = app.get<ConfigService<ServerSettings, true>>(ConfigService);
+  try {
+    await app.listen(settings.get<number>('PORT'), settings.get<string>('HOST'));
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+  return app;
+}
+
+function createAdapter(): FastifyAdapter {
+  const adapter = new FastifyAdapter({
+    skipMiddie: true,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
+  });
+  const fastify = adapter.getInstance();
+  const secure = helmet({
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
+    },
+  });
+  fastify.addHook('onRequest', (request, reply, done) =>
+    secure(request.raw, reply.raw, () => done()),
+  );
+  fastify.addHook('preClose', done => {
+    setTimeout(() => fastify.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    done();
+  });
+  return adapter;
+}
