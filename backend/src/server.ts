@@ -2,9 +2,9 @@ import type { INestApplication, NestApplicationOptions } from '@nestjs/common';
 import { ConfigService, type ConfigModuleOptions } from '@nestjs/config';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
-import helmet from 'helmet';
 import { AppModule } from './app.module';
 import type { ServerSettings } from './config/settings';
+import { SECURITY_HEADERS } from './securityHeaders';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const SHUTDOWN_GRACE_MS = 3_000;
@@ -37,15 +37,11 @@ function createAdapter(): FastifyAdapter {
     return503OnClosing: false,
   });
   const fastify = adapter.getInstance();
-  const secure = helmet({
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
-    },
+  fastify.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
+    done();
   });
-  fastify.addHook('onRequest', (request, reply, done) =>
-    secure(request.raw, reply.raw, () => done()),
-  );
+  // A client that never finishes its request must not hold up a shutdown.
   fastify.addHook('preClose', done => {
     setTimeout(() => fastify.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
     done();

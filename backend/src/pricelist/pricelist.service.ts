@@ -49,6 +49,10 @@ export class PricelistService implements OnModuleInit, OnModuleDestroy {
     clearTimeout(this.nextPoll);
   }
 
+  hasList(): boolean {
+    return Boolean(this.held);
+  }
+
   live(): LiveList {
     const live = this.lastRead();
     if (!live) {
