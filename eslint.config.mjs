@@ -5,6 +5,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 import boundaries from './eslint/boundaries.mjs';
+import phone from './eslint/phone.mjs';
 
 const TESTS = ['**/*.spec.{ts,tsx}'];
 
@@ -35,4 +36,5 @@ export default defineConfig(
     },
   },
   boundaries,
+  phone,
 );

@@ -1,6 +1,6 @@
 /** Which folder may import which. docs/architecture.md shows the same table. */
 
-const TEST_CODE = ['**/*.spec.{ts,tsx}', '*/test/**', 'mobile/checks/**'];
+export const TEST_CODE = ['**/*.spec.{ts,tsx}', '*/test/**', 'mobile/checks/**'];
 
 const otherTests = { regex: '\\.spec(\\.tsx?)?$', message: 'Nothing imports a test.' };
 
