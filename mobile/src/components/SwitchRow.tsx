@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet, Switch, View } from 'react-native';
+import { layout, useColors } from '../theme';
+import { AppText, Hint } from './AppText';
+
+interface Props {
+  label: string;
+  hint?: string;
+  leading?: ReactNode;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ label, hint, leading, value, onChange }: Props): ReactNode {
+  const { page, text, outline } = useColors();
+  const paint = {
+    trackColor: { true: text, false: outline },
+    ios_backgroundColor: outline,
+    thumbColor: page,
+    activeThumbColor: page,
+  };
+  return (
+    <View style={layout.row}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={[layout.grow, layout.touchRow]}>
+        {leading}
+        <View style={layout.grow}>
+          <AppText variant={leading ? 'strong' : 'body'}>{label}</AppText>
+          {hint !== undefined && <Hint>{hint}</Hint>}
+        </View>
+      </Pressable>
+      <Switch
+        aria-label={label}
+        accessibilityHint={hint}
+        value={value}
+        onValueChange={onChange}
+        style={styles.switch}
+        {...paint}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  switch: Platform.select({ web: { width: 48, height: 28 }, default: { alignSelf: 'center' } }),
+});

@@ -1,0 +1,75 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { layout, RADIUS, SIZE, SPACE, TYPE, useColors, useScheme } from '../theme';
+import { Hint } from './AppText';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** What screen readers add after the label. */
+  about?: string;
+  invalid?: boolean;
+}
+
+export function TextField({
+  label,
+  about,
+  invalid = false,
+  onBlur,
+  style,
+  ...rest
+}: TextFieldProps): ReactNode {
+  const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  const borderColor = invalid ? colors.danger : focused ? colors.text : colors.outline;
+  return (
+    <View style={layout.tight}>
+      <Hint aria-hidden>{label}</Hint>
+      <TextInput
+        aria-label={about ? `${label}, ${about}` : label}
+        aria-invalid={invalid}
+        // On iOS this also puts a Done button above number pads, which have no return key.
+        returnKeyType="done"
+        keyboardAppearance={useScheme()}
+        placeholderTextColor={colors.muted}
+        onFocus={() => setFocused(true)}
+        onBlur={event => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          (focused || invalid) && styles.marked,
+          rest.value === '' && styles.empty,
+          { borderColor, color: colors.text },
+          style,
+        ]}
+        {...rest}
+      />
+    </View>
+  );
+}
+
+/** Shares a `layout.fields` row equally with its neighbours. */
+export function NumberField(props: TextFieldProps): ReactNode {
+  return (
+    <View style={layout.grow}>
+      <TextField inputMode="decimal" selectTextOnFocus autoCorrect={false} {...props} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    // No line height: on iOS it pushes a field's text off centre.
+    fontFamily: TYPE.large.fontFamily,
+    fontSize: TYPE.large.fontSize,
+    minHeight: SIZE.control,
+    paddingHorizontal: SPACE.l,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  marked: { borderWidth: 2, paddingHorizontal: SPACE.l - 1 },
+  empty: { fontFamily: TYPE.body.fontFamily },
+});
