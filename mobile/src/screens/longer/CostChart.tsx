@@ -1,0 +1,88 @@
+import type { CostCurves } from '@mennyi/pricing';
+import { memo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
+import { useLocale } from '../../i18n';
+import { SERIES, TYPE, useColors } from '../../theme';
+import { chartGeometry, LABEL_HEIGHT } from './chartGeometry';
+
+/** Room for the amounts, the providers' names and the two durations. */
+const MARGIN = { top: 10, left: 54, right: 68, bottom: 24 };
+const LEAST_PLOT_HEIGHT = 140;
+/** From the middle of a label to its baseline. */
+const BASELINE = 4;
+
+export const CostChart = memo(({ curves }: { curves: CostCurves }): ReactNode => {
+  const { t, number, duration } = useLocale();
+  const colors = useColors();
+  const [outerWidth, setOuterWidth] = useState(0);
+  const width = outerWidth - MARGIN.left - MARGIN.right;
+  const height = Math.max(LEAST_PLOT_HEIGHT, curves.series.length * LABEL_HEIGHT);
+  const outerHeight = MARGIN.top + height + MARGIN.bottom;
+  const { gridLines, lines, marks, endMin } = chartGeometry(curves, width, height);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('longer.chart')}
+      style={{ height: outerHeight }}
+      onLayout={event => setOuterWidth(event.nativeEvent.layout.width)}>
+      {width > 0 && (
+        <Svg width={outerWidth} height={outerHeight}>
+          <G
+            transform={`translate(${MARGIN.left} ${MARGIN.top})`}
+            fontFamily={TYPE.small.fontFamily}
+            fontSize={TYPE.badge.fontSize}
+            fill={colors.muted}>
+            {gridLines.map(({ huf, y }) => (
+              <G key={huf}>
+                <Line x2={width} y1={y} y2={y} stroke={colors.divider} />
+                <Text x={-8} y={y + BASELINE} textAnchor="end">
+                  {number(huf)}
+                </Text>
+              </G>
+            ))}
+            <Line y2={height + 6} stroke={colors.outline} />
+            <Text y={height + 20} textAnchor="middle" fill={colors.text}>
+              {t('longer.thisTrip')}
+            </Text>
+            <Line x1={width} x2={width} y1={height} y2={height + 6} stroke={colors.outline} />
+            <Text x={width} y={height + 20} textAnchor="middle">
+              {duration(endMin)}
+            </Text>
+            {lines.map(({ id, name, path, end, labelY }, at) => {
+              const { color, dash } = SERIES[at % SERIES.length] ?? SERIES[0];
+              const paint = colors[color];
+              return (
+                <G key={id}>
+                  <Path
+                    d={path}
+                    fill="none"
+                    stroke={paint}
+                    strokeWidth={2}
+                    strokeDasharray={dash}
+                  />
+                  <Text x={end.x + 6} y={labelY + BASELINE} fill={paint}>
+                    {name}
+                  </Text>
+                </G>
+              );
+            })}
+            {marks.map(({ x, y }) => (
+              <Circle
+                key={x}
+                cx={x}
+                cy={y}
+                r={4}
+                fill={colors.card}
+                stroke={colors.text}
+                strokeWidth={2}
+              />
+            ))}
+          </G>
+        </Svg>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View, type TextInputProps } from 'react-native';
+import { Hint } from '../../components/AppText';
+import { Problem } from '../../components/Notice';
+import { TextField } from '../../components/TextField';
+import { useLocale } from '../../i18n';
+import { MAX_NAME_LENGTH, nameLength } from '../../lib/journey';
+import { layout } from '../../theme';
+import { TimesField } from './TimesField';
+import type { JourneyForm } from './useJourneyForm';
+
+interface Props extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+  form: JourneyForm;
+}
+
+export function JourneyFields({ form, ...nameField }: Props): ReactNode {
+  const { t } = useLocale();
+  return (
+    <View style={layout.stack}>
+      <TextField
+        label={t('journey.name')}
+        placeholder={t('journey.namePlaceholder')}
+        value={form.name}
+        onChangeText={form.setName}
+        invalid={form.problem !== null}
+        {...nameField}
+      />
+      <View style={layout.row}>
+        <View style={layout.grow}>
+          {form.problem && (
+            <Problem text={t(`journey.${form.problem}`, { max: MAX_NAME_LENGTH })} />
+          )}
+        </View>
+        <Hint tone={form.problem === 'tooLong' ? 'danger' : 'muted'}>
+          {`${nameLength(form.name)}/${MAX_NAME_LENGTH}`}
+        </Hint>
+      </View>
+      <TimesField value={form.times} onChange={form.setTimes} />
+      <Hint>{t('journey.timesHint')}</Hint>
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { TRIP_RANGES } from '@mennyi/pricing';
+import type { ReactNode } from 'react';
+import { Problem } from '../../components/Notice';
+import { Stepper } from '../../components/Stepper';
+import { useLocale } from '../../i18n';
+import { typedNumber } from '../../lib/typed';
+
+interface Props {
+  value: string;
+  onChange: (text: string) => void;
+  /** The journey's name, where several fields share a screen. */
+  about?: string;
+}
+
+export function typedTimes(text: string): number | null {
+  return typedNumber(text, TRIP_RANGES.timesPerMonth, 0);
+}
+
+export function TimesField({ value, onChange, about }: Props): ReactNode {
+  const { t, allowed } = useLocale();
+  const invalid = typedTimes(value) === null;
+  return (
+    <>
+      <Stepper
+        label={t('journey.times')}
+        about={about}
+        inputMode="numeric"
+        placeholder="0"
+        value={value}
+        onChangeText={onChange}
+        invalid={invalid}
+        range={TRIP_RANGES.timesPerMonth}
+        step={1}
+        stepsOf={about ?? t('journey.times')}
+      />
+      {invalid && <Problem text={allowed(TRIP_RANGES.timesPerMonth)} />}
+    </>
+  );
+}
