@@ -1,0 +1,81 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Touchable } from '../../components/Touchable';
+import { useLocale } from '../../i18n';
+import type { Journey } from '../../lib/journey';
+import { layout, SPACE } from '../../theme';
+import { JourneyFacts } from './JourneyFacts';
+import { JOURNEY_ACTIONS, type JourneyAction } from './journeyActions';
+
+interface Props {
+  journey: Journey;
+  onAction: (action: JourneyAction | 'open' | 'menu', journey: Journey) => void;
+}
+
+export function JourneyCard({ journey, onAction }: Props): ReactNode {
+  const { t } = useLocale();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // From the start of a swipe until the row has closed again, a press must not open the journey.
+  const [swiped, setSwiped] = useState(false);
+
+  const swipeActions = (): ReactNode => (
+    <View style={styles.actions}>
+      {swiped &&
+        JOURNEY_ACTIONS.map(({ name, icon, tone }) => (
+          <Touchable
+            key={name}
+            style={[layout.grow, layout.centred]}
+            onPress={() => {
+              swipeable.current?.close();
+              onAction(name, journey);
+            }}>
+            <Icon name={icon} tone={tone} />
+            <AppText variant="badge" tone={tone} maxFontSizeMultiplier={1.2}>
+              {t(`saved.${name}`)}
+            </AppText>
+          </Touchable>
+        ))}
+    </View>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      renderRightActions={swipeActions}
+      onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableClose={() => setSwiped(false)}
+      containerStyle={layout.listItem}>
+      <Card style={styles.card}>
+        <Touchable
+          style={[layout.grow, styles.facts]}
+          onPress={() => !swiped && onAction('open', journey)}
+          accessibilityActions={JOURNEY_ACTIONS.map(({ name }) => ({
+            name,
+            label: t(`saved.${name}`),
+          }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            onAction(nativeEvent.actionName as JourneyAction, journey)
+          }>
+          <JourneyFacts journey={journey} />
+        </Touchable>
+        <IconButton
+          icon="dots-horizontal"
+          label={t('saved.actions', { name: journey.name })}
+          onPress={() => onAction('menu', journey)}
+        />
+      </Card>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 0, padding: SPACE.xs },
+  facts: { gap: SPACE.xs, padding: SPACE.m, paddingRight: 0 },
+  actions: { flexDirection: 'row', width: 168 },
+});
