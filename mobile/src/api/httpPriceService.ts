@@ -1,6 +1,7 @@
 import { checkPublished, listVersionSchema, MAX_LIST_BYTES } from '@mennyi/pricing';
 import axios from 'axios';
 import { PriceServiceError, TIME_LIMIT_MS, type PriceService } from './priceService';
+import { utf8 } from './utf8';
 
 export function createHttpPriceService(baseUrl: string): PriceService {
   const client = axios.create({
@@ -31,7 +32,7 @@ export function createHttpPriceService(baseUrl: string): PriceService {
         throw new PriceServiceError(oversized ? 'invalid' : 'unreachable', { cause });
       });
     // Progress events are throttled, so a fast body can finish between two of them.
-    if (data.length > MAX_LIST_BYTES) {
+    if (utf8(data).length > MAX_LIST_BYTES) {
       throw new PriceServiceError('invalid');
     }
     try {

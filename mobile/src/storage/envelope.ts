@@ -1,5 +1,6 @@
-import { str as crc32 } from 'crc-32';
+import { buf as crc32 } from 'crc-32';
 import { z } from 'zod';
+import { utf8 } from '../api/utf8';
 
 export interface DocumentFormat<Value> {
   version: number;
@@ -39,6 +40,7 @@ export function unseal<Value>(format: DocumentFormat<Value>, text: string | null
   }
 }
 
+/** Of bytes, which Hermes walks much faster than a string. */
 export function checksum(text: string): number {
-  return crc32(text);
+  return crc32(utf8(text));
 }
