@@ -2,7 +2,7 @@ import { build } from 'esbuild';
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: { main: 'src/main.ts' },
+  entryPoints: { main: 'src/main.ts', prices: 'src/curator/main.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

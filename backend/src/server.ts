@@ -2,6 +2,7 @@ import type { INestApplication, NestApplicationOptions } from '@nestjs/common';
 import { ConfigService, type ConfigModuleOptions } from '@nestjs/config';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { setTimeout } from 'node:timers';
 import { AppModule } from './app.module';
 import type { ServerSettings } from './config/settings';
 import { SECURITY_HEADERS } from './securityHeaders';
@@ -20,12 +21,13 @@ export async function startServer(
     { logger, bodyParser: false, abortOnError: false },
   );
   app.enableCors({ origin: '*', methods: ['GET', 'HEAD'] });
+  await app.init();
   const settings = app.get<ConfigService<ServerSettings, true>>(ConfigService);
   try {
     await app.listen(settings.get<number>('PORT'), settings.get<string>('HOST'));
   } catch (error) {
     await app.close();
-    throw error;
+    throw new Error(`${(error as Error).message}. Check PORT and HOST.`);
   }
   return app;
 }

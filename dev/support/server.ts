@@ -35,13 +35,14 @@ export async function startPriceServer(): Promise<PriceServer> {
   };
 }
 
-/** The real server in this process, silent, and blind to the environment and .env. */
+/** The real server in this process, blind to the environment and .env. It logs only errors. */
 export async function startServerOn(
   databaseUrl: string,
   { HOST, PORT } = { HOST: '127.0.0.1', PORT: 0 },
 ): Promise<RunningServer> {
   const settings: ServerSettings = { DATABASE_URL: databaseUrl, HOST, PORT };
   const app = await startServer({ ignoreEnvFile: true, load: [() => settings] }, false);
+  app.useLogger(['error']);
   return { url: await app.getUrl(), close: () => app.close() };
 }
 
