@@ -25,9 +25,9 @@ export const PER_MINUTE: BillingOption = { kind: 'perMinute', parts: [] };
 export function compareOffers(a: Offer, b: Offer): number {
   return (
     a.totalHuf - b.totalHuf ||
-    packagesBought(a.option) - packagesBought(b.option) ||
+    packagesBought(a.option.parts) - packagesBought(b.option.parts) ||
     a.tariff.order - b.tariff.order ||
-    (a.option.parts[0]?.pkg.order ?? 0) - (b.option.parts[0]?.pkg.order ?? 0)
+    compareListOrder(a.option.parts, b.option.parts, 0)
   );
 }
 
@@ -35,8 +35,19 @@ export function betterOffer(best: Offer | null, other: Offer): Offer {
   return best && compareOffers(best, other) <= 0 ? best : other;
 }
 
-function packagesBought(option: BillingOption): number {
-  return option.parts.reduce((sum, part) => sum + part.count, 0);
+export function packagesBought(parts: readonly Part[]): number {
+  let bought = 0;
+  for (const part of parts) {
+    bought += part.count;
+  }
+  return bought;
+}
+
+function compareListOrder(a: readonly Part[], b: readonly Part[], at: number): number {
+  const [one, other] = [a[at], b[at]];
+  return one && other
+    ? one.pkg.order - other.pkg.order || compareListOrder(a, b, at + 1)
+    : a.length - b.length;
 }
 
 /** What the driver must do to be billed this way; null where the list doesn't say. */

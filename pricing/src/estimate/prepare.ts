@@ -2,6 +2,7 @@ import { defaultPlans, foldName, vehicleKey } from '../schema/identity';
 import type { DraftList, Package, Provider, Tariff, Vignette } from '../schema/priceList';
 import { toHundredths, toMicro, toMilli, toTenths } from './money';
 import type {
+  BestTerms,
   PreparedList,
   PreparedPackage,
   PreparedPlan,
@@ -28,9 +29,10 @@ function prepareProvider(source: Provider): PreparedProvider {
   const zones = new Map(source.zones.map(zone => [zone.id, zone]));
   const provider: PreparedProvider = { source, zones, plans: [], vehicles: [] };
   const defaults = new Set(defaultPlans(source));
-  provider.plans = source.plans.map(plan => ({
+  provider.plans = source.plans.map((plan, order) => ({
     source: plan,
     provider,
+    order,
     isDefault: defaults.has(plan),
     zoneFeesHuf: new Map(Object.entries(plan.zoneFeesHuf ?? {})),
   }));
@@ -78,9 +80,32 @@ function prepareTariff(
     chargingCredit: source.electric ? toHundredths(source.chargingCreditPerKwhHuf ?? 0) : 0,
     vignettes: plan.provider.source.vignetteIncluded ? [] : vignettesOnSale(source, list),
     packages,
-    chainable: packages
-      .filter(pkg => pkg.source.combines)
-      .sort((a, b) => b.durationMin - a.durationMin),
+    chainable: linkChainable(packages),
+  };
+}
+
+function linkChainable(packages: PreparedPackage[]): PreparedPackage[] {
+  const shortestFirst = packages
+    .filter(pkg => pkg.source.combines)
+    .sort((a, b) => a.durationMin - b.durationMin);
+  let terms: BestTerms | null = null;
+  for (const pkg of shortestFirst) {
+    pkg.shorter = terms;
+    terms = bestTerms(pkg, terms);
+  }
+  return shortestFirst.reverse();
+}
+
+function bestTerms(pkg: PreparedPackage, others: BestTerms | null): BestTerms {
+  const { durationMin, price, included, perOvertimeMinute } = pkg;
+  return {
+    longestMin: durationMin,
+    leastPerMinute: Math.min(
+      price / durationMin,
+      perOvertimeMinute,
+      others?.leastPerMinute ?? Infinity,
+    ),
+    mostIncludedPerMinute: Math.max(included / durationMin, others?.mostIncludedPerMinute ?? 0),
   };
 }
 
@@ -99,5 +124,6 @@ function preparePackage(source: Package, order: number): PreparedPackage {
     included: toTenths(source.includedKm),
     perOvertimeMinute: toMilli(source.overtimePerMinuteHuf),
     perHectometre: toMilli(source.overKmHuf) / 10,
+    shorter: null,
   };
 }

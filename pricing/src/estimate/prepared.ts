@@ -27,6 +27,8 @@ export interface PreparedProvider {
 export interface PreparedPlan {
   source: Plan;
   provider: PreparedProvider;
+  /** Its place among the provider's plans. */
+  order: number;
   isDefault: boolean;
   zoneFeesHuf: Map<string, number>;
 }
@@ -76,4 +78,14 @@ export interface PreparedPackage {
   included: Hectometres;
   perOvertimeMinute: Milli;
   perHectometre: Milli;
+  /** What the packages that may follow it in a chain offer; null when there are none. */
+  shorter: BestTerms | null;
+}
+
+/** The best of several packages, term by term. It rules chains out, and never prices one. */
+export interface BestTerms {
+  longestMin: number;
+  /** Of a minute in a package, or of overtime. */
+  leastPerMinute: Milli;
+  mostIncludedPerMinute: Hectometres;
 }

@@ -1,7 +1,7 @@
 import type { Trip } from '../schema/trip';
 import { cheapestOffer } from './cheapest';
 import { betterOffer, compareOffers, type Offer } from './option';
-import type { PreparedList, PreparedPlan, PreparedProvider, Vehicle } from './prepared';
+import type { PreparedList, PreparedProvider, Vehicle } from './prepared';
 import { enabledProviders, planAccess, type PlanAccess, type Profile } from './profile';
 
 /** One vehicle's cheapest offer under the plans that a person can use. */
@@ -15,7 +15,8 @@ export interface Row extends Offer {
   alternative: Offer | null;
 }
 
-type AccessByPlan = Map<PreparedPlan, PlanAccess>;
+/** In the order of a provider's plans. */
+type AccessByPlan = PlanAccess[];
 
 /** One row for each vehicle: the available ones first, cheapest first. */
 export function rankTrip(list: PreparedList, trip: Trip, profile: Profile): Row[] {
@@ -59,39 +60,42 @@ function compareRows(a: Row, b: Row): number {
 }
 
 function accessByPlan(provider: PreparedProvider, profile: Profile): AccessByPlan {
-  return new Map(provider.plans.map(plan => [plan, planAccess(plan, profile)]));
+  return provider.plans.map(plan => planAccess(plan, profile));
 }
 
 function rowOf(vehicle: Vehicle, trip: Trip, access: AccessByPlan): Row | null {
-  let usable: Offer | null = null;
-  let beyondCap: Offer | null = null;
-  let open: Offer | null = null;
-  let restricted: Offer | null = null;
-  for (const tariff of vehicle.tariffs) {
-    const standing = access.get(tariff.plan);
-    if (trip.durationMin > tariff.maxDurationMin) {
-      if (standing === 'usable') {
-        beyondCap = betterOffer(beyondCap, cheapestOffer(tariff, trip));
-      }
-    } else if (standing === 'usable') {
-      usable = betterOffer(usable, cheapestOffer(tariff, trip));
-    } else if (standing === 'open') {
-      open = betterOffer(open, cheapestOffer(tariff, trip));
-    } else {
-      restricted = betterOffer(restricted, cheapestOffer(tariff, trip));
-    }
-  }
-
-  const offer = usable ?? beyondCap;
+  const { durationMin } = trip;
+  const withinCap = cheapestAmong(vehicle, trip, access, 'usable', durationMin);
+  const offer = withinCap ?? cheapestAmong(vehicle, trip, access, 'usable', 0);
   if (!offer) {
     return null;
   }
   const { tariff, option, totalHuf } = offer;
-  const overCap = usable === null;
+  const overCap = withinCap === null;
   const zoneNotServed = !servesEndZone(vehicle.provider, trip);
   const available = !overCap && !zoneNotServed;
-  const alternative = available ? (ifBelow(open, totalHuf) ?? ifBelow(restricted, totalHuf)) : null;
+  const alternative = available
+    ? (ifBelow(cheapestAmong(vehicle, trip, access, 'open', durationMin), totalHuf) ??
+      ifBelow(cheapestAmong(vehicle, trip, access, 'restricted', durationMin), totalHuf))
+    : null;
   return { tariff, option, totalHuf, vehicle, available, overCap, zoneNotServed, alternative };
+}
+
+/** The cheapest offer under the plans of one standing whose cap allows `allowedMin`. */
+function cheapestAmong(
+  vehicle: Vehicle,
+  trip: Trip,
+  access: AccessByPlan,
+  standing: PlanAccess,
+  allowedMin: number,
+): Offer | null {
+  let best: Offer | null = null;
+  for (const tariff of vehicle.tariffs) {
+    if (allowedMin <= tariff.maxDurationMin && access[tariff.plan.order] === standing) {
+      best = betterOffer(best, cheapestOffer(tariff, trip));
+    }
+  }
+  return best;
 }
 
 function ifBelow(offer: Offer | null, totalHuf: number): Offer | null {
