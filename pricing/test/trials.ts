@@ -9,7 +9,6 @@ import {
   rankTrip,
   simpleTrip,
   TRIP_RANGES,
-  type LineKey,
   type Plan,
   type PriceList,
   type Profile,
@@ -37,8 +36,10 @@ export function firstRow(list: PriceList, trip: Trip, profile: Partial<Profile> 
   return rankTrip(prepareList(list), trip, { ...BASIC_PROFILE, ...profile })[0]!;
 }
 
-export function linesOf(row: Row, trip: Trip): [LineKey, number][] {
-  return breakdownOf(row, trip).map(line => [line.key, line.huf]);
+export function linesOf(row: Row, trip: Trip): string {
+  return breakdownOf(row, trip)
+    .map(line => `${line.key} ${line.huf}`)
+    .join(', ');
 }
 
 /** Checks seeded random trips, some of them stretched as far as a longer trip can go. */

@@ -1,12 +1,14 @@
 import type { z } from 'zod';
 import { fieldAt, type Path } from '../fields/path';
-import { isNest } from '../fields/field';
 
 /** Something wrong with a list: where it is, and a sentence that says what to do. */
 export interface Fault {
   path: Path;
   message: string;
 }
+
+/** More than anyone fixes in one sitting. */
+export const MAX_FAULTS = 500;
 
 const TYPE_NAMES: Record<string, string> = {
   string: 'text',
@@ -21,18 +23,18 @@ const FORMAT_NAMES: Record<string, string> = {
   datetime: 'a date and time such as 2027-01-31T09:00:00Z',
 };
 
-export function faultsOfIssue(issue: z.core.$ZodIssue): Fault[] {
-  const path = issue.path as Path;
-  const entry = fieldAt(path);
-  if (issue.code === 'unrecognized_keys') {
-    const known = entry && isNest(entry) ? Object.keys(entry.fields).join(', ') : '';
-    return issue.keys.map(key => ({
-      path: [...path, key],
-      message: `Unknown field ${quote(key)}. Remove it, or spell it as one of: ${known}.`,
-    }));
-  }
-  const found = issue.input === undefined || issue.input === null ? 'missing' : quote(issue.input);
-  return [{ path, message: `${entry?.label.en ?? 'This'} is ${found}. It ${demandOf(issue)}.` }];
+export function wrongValue(path: Path, value: unknown, issue: z.core.$ZodIssue): Fault {
+  const label = fieldAt(path)?.label.en;
+  const subject = typeof path[path.length - 1] === 'number' ? `An entry of ${label}` : label;
+  const found = value === undefined || value === null ? 'missing' : quote(value);
+  return { path, message: `${subject} is ${found}. It ${demandOf(issue)}.` };
+}
+
+export function unknownField(parent: Path, key: string, known: string[]): Fault {
+  return {
+    path: [...parent, key],
+    message: `Unknown field ${quote(key)}. Remove it, or spell it as one of: ${known.join(', ')}.`,
+  };
 }
 
 export function quote(value: unknown): string {
@@ -55,7 +57,7 @@ function demandOf(issue: z.core.$ZodIssue): string {
     case 'invalid_format':
       return `must be ${FORMAT_NAMES[issue.format] ?? 'more than spaces'}`;
     case 'too_big':
-      return `must have at most ${issue.maximum} ${issue.origin === 'string' ? 'characters' : 'entries'}`;
+      return `must have at most ${issue.maximum} characters`;
     default:
       return `is refused: ${issue.message}`;
   }

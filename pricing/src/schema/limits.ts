@@ -10,6 +10,7 @@ export const MAX_LIST_BYTES = 1_800_000;
 export const MAX_TARIFFS = 5_000;
 export const MAX_PACKAGES = 60;
 export const MAX_COMBINING_PACKAGES = 12;
+export const MAX_VIGNETTES = 60;
 
 /** The ceilings on prices, rates and package length keep sums exact: see estimate/money.ts. */
 export const LIST_RANGES = {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { LIST_RANGES, MAX_PACKAGES } from './limits';
+import { LIST_RANGES } from './limits';
 import { numberIn } from './numberIn';
 
 export const PACKAGE_KINDS = ['hourly', 'daily', 'multiday'] as const;
@@ -49,7 +49,7 @@ const tariffSchema = z.strictObject({
   perMinuteUpToMin: numberIn(LIST_RANGES.perMinuteUpToMin).optional(),
   maxDurationMin: numberIn(LIST_RANGES.capMin).nullable(),
   chargingCreditPerKwhHuf: rate.nullable(),
-  packages: z.array(packageSchema).max(MAX_PACKAGES),
+  packages: z.array(packageSchema),
   vignettes: z.array(vignetteSchema).optional(),
   note,
   madeUp,
@@ -90,7 +90,7 @@ const providerSchema = z.strictObject({
   madeUp,
 });
 
-/** The shape of a published list. Rules that span several fields are in rules.ts. */
+/** The shape of a published list. Limits on counts, and rules that span fields, are in rules.ts. */
 export const priceListSchema = z.strictObject({
   format: numberIn(LIST_RANGES.version).optional(),
   version: numberIn(LIST_RANGES.version),

@@ -1,19 +1,13 @@
 import type { Path } from '../fields/path';
+import { addNew, eachItem, limitCount, report, type Audit } from './audit';
 import { quote, type Fault } from './fault';
 import { vehicleKey } from './identity';
-import { MAX_COMBINING_PACKAGES, MAX_TARIFFS } from './limits';
+import { MAX_COMBINING_PACKAGES, MAX_PACKAGES, MAX_TARIFFS, MAX_VIGNETTES } from './limits';
 import type { DraftList, Plan, Provider, Tariff } from './priceList';
+import { isGroup } from './shape';
 
 // These rules also run on a list whose shape has faults, so that a curator hears of everything at
 // once. They trust no value to have its declared type.
-
-interface Audit {
-  list: DraftList;
-  faults: Fault[];
-  planIds: Set<unknown>;
-  tariffIds: Set<unknown>;
-  priceable: boolean;
-}
 
 /** Faults that no single field shows. */
 export function brokenRules(list: DraftList): Fault[] {
@@ -24,6 +18,7 @@ export function brokenRules(list: DraftList): Fault[] {
     tariffIds: new Set(),
     priceable: false,
   };
+  limitCount(audit, list, [], 'vignettes', MAX_VIGNETTES);
   eachItem(audit, list.categoryLabels, ['categoryLabels'], new Set());
   eachItem(audit, list.eligibilityLabels, ['eligibilityLabels'], new Set());
   eachItem(audit, list.providers, ['providers'], new Set(), (provider, path) =>
@@ -69,7 +64,7 @@ function auditPlan(audit: Audit, plan: Plan, path: Path, zoneIds: Set<unknown>):
       'A default plan, which everyone has, cannot have requirements. Remove one or the other.',
     );
   }
-  for (const zoneId of isObject(plan.zoneFeesHuf) ? Object.keys(plan.zoneFeesHuf) : []) {
+  for (const zoneId of isGroup(plan.zoneFeesHuf) ? Object.keys(plan.zoneFeesHuf) : []) {
     if (!zoneIds.has(zoneId)) {
       report(
         audit,
@@ -100,6 +95,8 @@ function auditTariff(audit: Audit, tariff: Tariff, path: Path): void {
       'Per-minute billing is limited, so longer trips need a package. Add one, or remove the limit.',
     );
   }
+  limitCount(audit, tariff, path, 'packages', MAX_PACKAGES);
+  limitCount(audit, tariff, path, 'vignettes', MAX_VIGNETTES);
   let combining = 0;
   eachItem(audit, tariff.packages, [...path, 'packages'], new Set(), (pkg, packagePath) => {
     if (pkg.combines === true && ++combining === MAX_COMBINING_PACKAGES + 1) {
@@ -110,48 +107,4 @@ function auditTariff(audit: Audit, tariff: Tariff, path: Path): void {
       );
     }
   });
-}
-
-/** Checks what all items have in common, their id and their `madeUp` mark, then visits each. */
-function eachItem<Item extends { id: string; madeUp?: boolean }>(
-  audit: Audit,
-  items: Item[] | undefined,
-  path: Path,
-  usedIds: Set<unknown>,
-  visit?: (item: Item, path: Path) => void,
-): void {
-  (Array.isArray(items) ? items : []).forEach((item, index) => {
-    if (!isObject(item)) {
-      return;
-    }
-    // Ids become object keys, where "__proto__" is taken.
-    if (typeof item.id === 'string' && (item.id === '__proto__' || !addNew(usedIds, item.id))) {
-      report(
-        audit,
-        [...path, index, 'id'],
-        `The id ${quote(item.id)} is already in use. Give this one a unique id.`,
-      );
-    }
-    if (item.madeUp === true && audit.list.sample !== true) {
-      report(
-        audit,
-        [...path, index, 'madeUp'],
-        'These figures are marked as made up, which only a sample list allows. ' +
-          'Enter the real figures, then remove the mark.',
-      );
-    }
-    visit?.(item, [...path, index]);
-  });
-}
-
-function isObject<Value>(value: Value): value is Value & object {
-  return typeof value === 'object' && value !== null;
-}
-
-function addNew(set: Set<unknown>, value: unknown): boolean {
-  return set.size < set.add(value).size;
-}
-
-function report(audit: Audit, path: Path, message: string): void {
-  audit.faults.push({ path, message });
 }
