@@ -22,6 +22,8 @@ export interface ChangeGroup {
 
 const YES: Words = { en: 'yes', hu: 'igen' };
 const NO: Words = { en: 'no', hu: 'nem' };
+/** For a value that reads as before, such as a note that changed in the other language only. */
+const REWORDED: Words = { en: 'wording revised', hu: 'pontosított szöveg' };
 const WHOLE_LIST: Words = { en: 'General', hu: 'Általános' };
 
 export function groupChanges(changes: readonly Change[], language: Language): ChangeGroup[] {
@@ -37,20 +39,33 @@ export function groupChanges(changes: readonly Change[], language: Language): Ch
 }
 
 export function describeChange(change: Change, language: Language): ChangeText {
-  const { field, old, new: next } = change;
+  const { field } = change;
+  const values = describeValues(change, language);
   // The plan comes first in the list, but people look for the vehicle.
   const [plan, vehicle, ...rest] = change.subject.map(name =>
     typeof name === 'string' ? name : name[language],
   );
-  const values =
-    old !== null && next !== null && isMoney(field)
-      ? [formatNumber(Number(old), language), formatValue(field, next, language)]
-      : [old, next].flatMap(value => (value === null ? [] : formatValue(field, value, language)));
   return {
-    subject: [vehicle, plan, ...rest].filter(Boolean).join(' · '),
-    text: `${field.label[language]}${field.dearerWhen ? '' : ':'} ${values.join(' → ')}`,
+    // "Vehicle: Kia Niro", when it comes or goes, needs only its plan beside it.
+    subject: [vehicle, plan, ...rest].filter(name => name && name !== values).join(' · '),
+    text: `${field.label[language]}${field.dearerWhen ? '' : ':'} ${values}`,
     effect: effectOf(change),
   };
+}
+
+function describeValues(change: Change, language: Language): string {
+  const { field } = change;
+  const say = (value: string | null, words?: Words): string =>
+    value === null ? '' : (words?.[language] ?? formatValue(field, value, language));
+  const old = say(change.old, change.oldWords);
+  const next = say(change.new, change.newWords);
+  if (!old || !next) {
+    return old || next;
+  }
+  if (old === next) {
+    return REWORDED[language];
+  }
+  return `${isMoney(field) ? formatNumber(Number(change.old), language) : old} → ${next}`;
 }
 
 function effectOf({ field, old, new: next }: Change): Effect {

@@ -2,7 +2,8 @@ import type { Field } from '../fields/field';
 import { TARIFF_FIELDS } from '../fields/tables';
 import type { Words } from '../numbers/language';
 import type { DraftList } from '../schema/priceList';
-import { outlineList, readingsOf, type Outline } from './outline';
+import { outlineList, type Outline } from './outline';
+import { readingsOf, type Reading } from './readings';
 
 export interface Change {
   /** Null for what belongs to the whole list, such as the taxi fare. */
@@ -14,56 +15,86 @@ export interface Change {
   field: Field;
   old: string | null;
   new: string | null;
+  /** For notes, categories and requirements: what people call the two values. */
+  oldWords?: Words;
+  newWords?: Words;
 }
 
 type Place = Pick<Change, 'providerId' | 'providerName' | 'path' | 'subject'>;
 
-/** What differs between two valid lists, apart from order and stamps. Without `before`, all is new. */
-export function diffLists(before: DraftList | null, after: DraftList): Change[] {
-  const changes: Change[] = [];
-  const nothing: DraftList = { currency: after.currency, sample: after.sample, providers: [] };
-  const root: Place = { providerId: null, providerName: null, path: '', subject: [] };
-  compare(outlineList(before ?? nothing), outlineList(after), root, changes);
-  return changes;
+interface Diff {
+  old: DraftList;
+  new: DraftList;
+  changes: Change[];
 }
 
-function compare(before: Outline, after: Outline, parent: Place, changes: Change[]): void {
+/** What differs between two valid lists, apart from order and stamps. Without `before`, all is new. */
+export function diffLists(before: DraftList | null, after: DraftList): Change[] {
+  const old = before ?? { currency: after.currency, sample: after.sample, providers: [] };
+  const diff: Diff = { old, new: after, changes: [] };
+  const root: Place = { providerId: null, providerName: null, path: '', subject: [] };
+  compare(diff, outlineList(old), outlineList(after), root);
+  return diff.changes;
+}
+
+function compare(diff: Diff, before: Outline, after: Outline, parent: Place): void {
+  // An update leaves most tariffs and packages alone, and this is the quickest way to tell.
+  const withinPlan = parent.subject.length > 0;
+  if (withinPlan && JSON.stringify(before.item) === JSON.stringify(after.item)) {
+    return;
+  }
   const place = enter(parent, after);
-  const olds = readingsOf(before.item, before.fields);
-  readingsOf(after.item, after.fields).forEach(([key, { field, value }], at) => {
-    const old = olds[at]?.[1].value ?? null;
-    if (old !== value) {
-      changes.push({ ...place, path: place.path + key, field, old, new: value });
+  const olds = readingsOf(diff.old, before.item, before.fields);
+  readingsOf(diff.new, after.item, after.fields).forEach((reading, at) => {
+    if (olds[at]?.value !== reading.value) {
+      record(diff, place, reading, { old: olds[at], new: reading });
     }
   });
 
-  const unmatched = new Map(before.children.map(child => [child.key, child]));
-  for (const child of after.children) {
+  const unmatched = new Map(before.children().map(child => [child.key, child]));
+  for (const child of after.children()) {
     const match = unmatched.get(child.key);
     unmatched.delete(child.key);
     if (match) {
-      compare(match, child, place, changes);
+      compare(diff, match, child, place);
     } else {
-      announce(child, 'new', place, changes);
+      announce(diff, child, 'new', place);
     }
   }
   for (const child of unmatched.values()) {
-    announce(child, 'old', place, changes);
+    announce(diff, child, 'old', place);
   }
 }
 
 /** Reports an item that only one side has, and what it holds, down to vehicles. */
-function announce(node: Outline, side: 'old' | 'new', parent: Place, changes: Change[]): void {
+function announce(diff: Diff, node: Outline, side: 'old' | 'new', parent: Place): void {
   const place = enter(parent, node);
-  const headline = new Map(readingsOf(node.item, node.fields)).get(node.headline);
+  const headline = readingsOf(diff[side], node.item, node.fields).find(
+    ({ key }) => key === node.headline,
+  );
   if (headline) {
-    const { field, value } = headline;
-    const path = place.path + node.headline;
-    changes.push({ ...place, path, field, old: null, new: null, [side]: value });
+    record(diff, place, headline, { [side]: headline });
   }
   if (node.fields !== TARIFF_FIELDS) {
-    node.children.forEach(child => announce(child, side, place, changes));
+    node.children().forEach(child => announce(diff, child, side, place));
   }
+}
+
+function record(
+  diff: Diff,
+  place: Place,
+  { key, field }: Reading,
+  sides: { old?: Reading; new?: Reading },
+): void {
+  diff.changes.push({
+    ...place,
+    path: place.path + key,
+    field,
+    old: sides.old?.value ?? null,
+    new: sides.new?.value ?? null,
+    oldWords: sides.old?.words,
+    newWords: sides.new?.words,
+  });
 }
 
 function enter(parent: Place, { key, name, provider }: Outline): Place {

@@ -1,7 +1,6 @@
 import { packageName } from '../estimate/billingName';
-import { isNest, type Field, type FieldTable } from '../fields/field';
+import { field, type FieldTable } from '../fields/field';
 import {
-  LABEL_FIELDS,
   LIST_FIELDS,
   PACKAGE_FIELDS,
   PLAN_FIELDS,
@@ -24,69 +23,50 @@ export interface Outline {
   fields: FieldTable;
   /** The field that speaks for the whole item when it comes or goes. */
   headline: string;
-  children: Outline[];
+  children: () => Outline[];
   provider?: Provider;
 }
 
-export interface Reading {
-  field: Field;
-  value: string | null;
-}
+const LABEL_NAMES = {
+  categoryLabels: { label: field('text', 'Category name', 'Kategória neve') },
+  eligibilityLabels: { label: field('text', 'Requirement name', 'Feltétel neve') },
+};
 
 export function outlineList(list: DraftList): Outline {
-  const { version, publishedAt, validatedAt, currency, ...item } = list;
-  return outline('', null, item, LIST_FIELDS, '', [
+  const { format, version, publishedAt, validatedAt, currency, ...item } = list;
+  return outline('', null, item, LIST_FIELDS, '', () => [
     ...list.providers.map(outlineProvider),
     ...outlineVignettes(list.vignettes),
     ...(['categoryLabels', 'eligibilityLabels'] as const).flatMap(key =>
       (list[key] ?? []).map(label =>
-        outline(`${key}/${label.id}`, label, label, LABEL_FIELDS, 'en'),
+        outline(`${key}/${label.id}`, null, { label }, LABEL_NAMES[key], 'label'),
       ),
     ),
   ]);
 }
 
-/** An item's own values as text, by key. Those of a nested object count as its own. */
-export function readingsOf(item: unknown, fields: FieldTable, prefix = ''): [string, Reading][] {
-  return Object.entries(fields).flatMap(([key, entry]): [string, Reading][] => {
-    const value = (item as Record<string, Stored> | undefined)?.[key];
-    if (isNest(entry)) {
-      return entry.holds === 'object' ? readingsOf(value, entry.fields, `${key}.`) : [];
-    }
-    return [[prefix + key, { field: entry, value: asText(value ?? entry.whenAbsent) }]];
-  });
-}
-
-type Stored = string | number | boolean | string[] | null | undefined;
-
-function asText(value: Stored): string | null {
-  if (Array.isArray(value)) {
-    return [...value].sort().join(', ') || null;
-  }
-  return value?.toString() ?? null;
-}
-
 function outlineProvider(provider: Provider): Outline {
-  const defaults = defaultPlans(provider);
-  const children = [
+  const defaults = new Set(defaultPlans(provider));
+  const zoneNames = new Map(provider.zones.map(zone => [zone.id, zone.name]));
+  const children = (): Outline[] => [
     ...provider.zones.map(zone =>
       outline(`zones/${zone.id}`, zone.name, zone, ZONE_FIELDS, 'feeHuf'),
     ),
     ...provider.plans.map(plan =>
-      outlinePlan({ ...plan, isDefault: defaults.includes(plan) }, provider),
+      outlinePlan({ ...plan, isDefault: defaults.has(plan) }, zoneNames),
     ),
   ];
   const key = `providers/${provider.id}`;
   return { ...outline(key, null, provider, PROVIDER_FIELDS, 'name', children), provider };
 }
 
-function outlinePlan(plan: Plan, provider: Provider): Outline {
+function outlinePlan(plan: Plan, zoneNames: Map<string, string>): Outline {
   const zoneFees = Object.entries(plan.zoneFeesHuf ?? {}).map(([zoneId, value]) => {
-    const name = provider.zones.find(zone => zone.id === zoneId)?.name ?? zoneId;
+    const name = zoneNames.get(zoneId) ?? zoneId;
     const { fields } = PLAN_FIELDS.zoneFeesHuf;
     return outline(`zoneFeesHuf/${zoneId}`, name, { value }, fields, 'value');
   });
-  return outline(`plans/${plan.id}`, plan.name, plan, PLAN_FIELDS, 'name', [
+  return outline(`plans/${plan.id}`, plan.name, plan, PLAN_FIELDS, 'name', () => [
     ...zoneFees,
     ...plan.vehicleTariffs.map(outlineTariff),
   ]);
@@ -94,7 +74,7 @@ function outlinePlan(plan: Plan, provider: Provider): Outline {
 
 function outlineTariff(tariff: Tariff): Outline {
   const key = `vehicleTariffs/${tariff.id}`;
-  return outline(key, tariff.vehicleModel, tariff, TARIFF_FIELDS, 'vehicleModel', [
+  return outline(key, tariff.vehicleModel, tariff, TARIFF_FIELDS, 'vehicleModel', () => [
     ...tariff.packages.map(pkg =>
       outline(`packages/${pkg.id}`, packageName(pkg.durationMin), pkg, PACKAGE_FIELDS, 'priceHuf'),
     ),
@@ -117,7 +97,7 @@ function outline(
   item: object,
   fields: FieldTable,
   headline: string,
-  children: Outline[] = [],
+  children: Outline['children'] = () => [],
 ): Outline {
   return { key, name, item, fields, headline, children };
 }

@@ -13,6 +13,8 @@ export interface Field {
   /** The value that leaving the field out stands for, where there is one. */
   whenAbsent?: number | boolean;
   choices?: Record<string, Words>;
+  /** Where the list keeps the names of this field's keys. */
+  labelledBy?: 'categoryLabels' | 'eligibilityLabels';
 }
 
 /** A field that holds more: one object, a list of them, or a map from ids to values. */

@@ -57,7 +57,7 @@ export const PACKAGE_FIELDS = {
 export const TARIFF_FIELDS = {
   id: field('id', 'Tariff id', 'Tarifaazonosító'),
   vehicleModel: field('text', 'Vehicle', 'Autó'),
-  vehicleCategory: field('text', 'Category', 'Kategória'),
+  vehicleCategory: field('text', 'Category', 'Kategória', { labelledBy: 'categoryLabels' }),
   electric: field('yesNo', 'Electric', 'Elektromos'),
   startFeeHuf: price('HUF', 'Start fee', 'Indítási díj'),
   perMinuteHuf: price('HUF/min', 'Per minute', 'Percdíj'),
@@ -96,11 +96,11 @@ export const PLAN_FIELDS = {
   providerId: field('id', 'Provider id', 'Szolgáltatóazonosító'),
   name: field('text', 'Plan', 'Díjcsomag'),
   monthlyFeeHuf: price('HUF', 'Monthly fee', 'Havidíj'),
-  eligibility: field('flags', 'Requirements', 'Feltételek'),
+  eligibility: field('flags', 'Requirements', 'Feltételek', { labelledBy: 'eligibilityLabels' }),
   isDefault: field('yesNo', 'Everyone has it', 'Mindenkinek jár'),
   airportFees: nest('object', 'Airport fees', 'Reptéri díjak', {
-    toHuf: price('HUF', 'Fee to the airport', 'Reptéri díj odafelé'),
-    fromHuf: price('HUF', 'Fee from the airport', 'Reptéri díj visszafelé'),
+    toHuf: price('HUF', 'Fee to the airport', 'Díj a reptérre'),
+    fromHuf: price('HUF', 'Fee from the airport', 'Díj a reptérről'),
   }),
   zoneFeesHuf: nest('map', 'Zone fees', 'Zónadíjak', { value: ZONE_FIELDS.feeHuf }),
   vehicleTariffs: nest('list', 'Tariffs', 'Tarifák', TARIFF_FIELDS),
