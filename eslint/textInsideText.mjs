@@ -1,6 +1,7 @@
 import ts from 'typescript';
 
-const TEXT_ELEMENT = /^(AppText|Text|Animated\.Text|SvgText|TSpan)$/;
+/** A prop that only Text and its wrappers have, and one that only SVG text has. */
+const TEXT_PROPS = ['ellipsizeMode', 'inlineSize'];
 const { BigIntLike, NumberLike, StringLike } = ts.TypeFlags;
 
 const members = type => (type.isUnion() ? type.types : [type]);
@@ -27,12 +28,10 @@ export default {
     const checker = program.getTypeChecker();
 
     function takesText({ openingElement }) {
-      if (TEXT_ELEMENT.test(sourceCode.getText(openingElement.name))) {
-        return true;
-      }
       const props = checker.getContextualType(esTreeNodeToTSNodeMap.get(openingElement).attributes);
       const children = props?.getProperty('children');
-      return children !== undefined && !isReactNode(checker.getTypeOfSymbol(children));
+      const asksForText = children && !isReactNode(checker.getTypeOfSymbol(children));
+      return asksForText || TEXT_PROPS.some(name => props?.getProperty(name));
     }
 
     function check(node) {
