@@ -5,6 +5,7 @@ import { createDeviceServices } from '@mennyi/mobile/src/lib/deviceServices';
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { createFakePriceService, freeEntitlements, type FakePriceMode } from '../stand-ins';
+import { nameDialogs } from '../web/nameDialogs';
 
 /** Set by the development server, or by the test that opens the page. */
 declare const PRICE_SERVICE_URL: string;
@@ -18,6 +19,7 @@ function fakePriceService(): PriceService {
 
 // As on a phone, tabs that aren't shown are taken out of reach.
 enableScreens();
+nameDialogs();
 
 const services = {
   ...createDeviceServices(),

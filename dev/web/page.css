@@ -43,3 +43,8 @@ body {
 #root {
   display: flex;
 }
+
+/* Or the browser would scroll after a focused field while its sheet is still sliding in. */
+[aria-modal] {
+  overflow: clip;
+}

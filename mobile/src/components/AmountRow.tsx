@@ -15,7 +15,6 @@ interface Props {
   prominent?: boolean;
 }
 
-/** Words on the left and an amount on the right, which moves below them rather than be cut. */
 export function AmountRow({
   label,
   details = [],
@@ -26,8 +25,8 @@ export function AmountRow({
   prominent,
 }: Props): ReactNode {
   return (
-    <View style={[layout.spread, styles.row]}>
-      <View style={styles.words}>
+    <View style={layout.priced}>
+      <View style={layout.pricedWords}>
         <AppText variant={prominent ? 'strong' : 'body'} tone={tone}>
           {label}
         </AppText>
@@ -46,7 +45,5 @@ export function AmountRow({
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', justifyContent: 'flex-end' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
   amounts: { alignItems: 'flex-end', flexShrink: 1 },
 });

@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     minHeight: SIZE.chip,
     minWidth: SIZE.touch,
     paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },

@@ -35,8 +35,8 @@ export function EstimateRow({ estimate }: { estimate: EstimateText }): ReactNode
       <View style={[layout.row, styles.top]}>
         <Monogram name={provider} tone={tone} />
         <View style={layout.grow}>
-          <View style={layout.spread}>
-            <AppText variant="strong" tone={tone} style={layout.shrink}>
+          <View style={layout.priced}>
+            <AppText variant="strong" tone={tone} style={layout.pricedWords}>
               {model}
             </AppText>
             <AppText variant="large" tone={tone} style={styles.figure}>
@@ -44,15 +44,14 @@ export function EstimateRow({ estimate }: { estimate: EstimateText }): ReactNode
               {total}
             </AppText>
           </View>
-          <View style={layout.spread}>
-            <Hint style={layout.shrink}>{provider}</Hint>
+          <View style={layout.priced}>
+            <Hint style={layout.pricedWords}>{`${provider} · ${terms}`}</Hint>
             {difference && (
               <Hint tone={difference.tone} style={styles.figure}>
                 {difference.text}
               </Hint>
             )}
           </View>
-          <Hint>{terms}</Hint>
         </View>
       </View>
       <Badges badges={badges} />
@@ -63,5 +62,5 @@ export function EstimateRow({ estimate }: { estimate: EstimateText }): ReactNode
 const styles = StyleSheet.create({
   card: { gap: SPACE.s, paddingVertical: SPACE.m },
   top: { alignItems: 'flex-start' },
-  figure: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
+  figure: { flexShrink: 1, textAlign: 'right' },
 });

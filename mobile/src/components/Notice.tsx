@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useContext, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { RevealScope } from '../hooks/useReveal';
 import { layout, SPACE, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -31,10 +32,12 @@ export function Notice({
 
 /** Something that went wrong, which screen readers announce. Without a text it is nothing. */
 export function Problem({ text, tone = 'danger', icon }: Partial<Props>): ReactNode {
+  const view = useRef<View>(null);
+  const reveal = useContext(RevealScope);
   useAnnouncement(text);
   return (
     text !== undefined && (
-      <View role="alert">
+      <View ref={view} role="alert" onLayout={() => reveal?.(view.current)}>
         <Notice text={text} tone={tone} icon={icon ?? 'alert-circle-outline'} />
       </View>
     )

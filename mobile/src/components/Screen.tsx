@@ -1,7 +1,8 @@
-import type { ReactNode, Ref } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomClearance } from '../hooks/useBottomClearance';
+import { RevealScope, useReveal } from '../hooks/useReveal';
 import { layout, SPACE, useScheme } from '../theme';
 import { Surface } from './Surface';
 
@@ -21,15 +22,24 @@ export function Screen({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+interface PageProps {
+  ref?: RefObject<ScrollView | null>;
+  children: ReactNode;
+}
+
 /** A screen's scrolling middle. */
-export function Page({ ref, children }: { ref?: Ref<ScrollView>; children: ReactNode }): ReactNode {
+export function Page({ ref, children }: PageProps): ReactNode {
+  const own = useRef<ScrollView>(null);
+  const { reveal, onScroll } = useReveal(ref ?? own);
   return (
     <ScrollView
-      ref={ref}
+      ref={ref ?? own}
       tabIndex={0}
+      onScroll={onScroll}
+      scrollEventThrottle={16}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.page}>
-      {children}
+      <RevealScope value={reveal}>{children}</RevealScope>
     </ScrollView>
   );
 }

@@ -1,7 +1,6 @@
-import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useLocale } from '../i18n';
 import { layout, RADIUS, SHADOW, SPACE, SPRING, useColors } from '../theme';
@@ -35,47 +34,35 @@ export function Sheet({ ref, title, actions, onClosed, children }: Props): React
     sheet.current?.hide();
   };
   useImperativeHandle(ref, () => ({ close }));
+  useEffect(() => sheet.current?.show(), []);
 
-  // The library's own modal can't be given a name for screen readers, so this one stands in.
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onShow={() => sheet.current?.show()}
-      onRequestClose={() => close()}>
-      <GestureHandlerRootView style={layout.grow} onAccessibilityEscape={() => close()}>
-        <ActionSheet
-          ref={sheet}
-          isModal={false}
-          closeOnPressBack={false}
-          gestureEnabled
-          disableElevation
-          animated={!useReducedMotion()}
-          openAnimationConfig={SPRING.sheet}
-          defaultOverlayOpacity={0.5}
-          backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
-          containerStyle={[styles.sheet, { backgroundColor: colors.card }]}
-          indicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
-          onClose={() => {
-            onClosed();
-            afterwards.current?.();
-          }}>
-          <Header
-            compact
-            title={title}
-            action={<IconButton icon="close" label={t('common.close')} onPress={close} />}
-          />
-          {children}
-          {actions !== undefined && (
-            <View style={styles.actions}>
-              <ButtonRow>{actions}</ButtonRow>
-            </View>
-          )}
-        </ActionSheet>
-      </GestureHandlerRootView>
-    </Modal>
+    <ActionSheet
+      ref={sheet}
+      gestureEnabled
+      disableElevation
+      animated={!useReducedMotion()}
+      openAnimationConfig={SPRING.sheet}
+      defaultOverlayOpacity={0.5}
+      backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
+      containerStyle={[styles.sheet, { backgroundColor: colors.card }]}
+      indicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
+      onClose={() => {
+        onClosed();
+        afterwards.current?.();
+      }}>
+      <Header
+        compact
+        title={title}
+        action={<IconButton icon="close" label={t('common.close')} onPress={close} />}
+      />
+      {children}
+      {actions !== undefined && (
+        <View style={styles.actions}>
+          <ButtonRow>{actions}</ButtonRow>
+        </View>
+      )}
+    </ActionSheet>
   );
 }
 

@@ -14,12 +14,10 @@ interface Props extends TextFieldProps {
   onChangeText: (text: string) => void;
   range: Range;
   step: number;
-  /** What screen readers add to "+5". */
-  stepsOf: string;
 }
 
 /** A number field between a minus and a plus button. */
-export function Stepper({ range, step, stepsOf, ...field }: Props): ReactNode {
+export function Stepper({ range, step, ...field }: Props): ReactNode {
   const { language } = useLocale();
   const current = typedNumber(field.value, range, 0);
 
@@ -29,7 +27,7 @@ export function Stepper({ range, step, stepsOf, ...field }: Props): ReactNode {
     const off = current === null || next === current;
     return (
       <Touchable
-        aria-label={`${label} ${stepsOf}`}
+        aria-label={`${label} ${field.unit ?? field.about ?? field.label}`}
         disabled={off}
         onPress={() => field.onChangeText(formatTyped(next, language))}>
         <Surface border={off ? 'divider' : 'outline'} style={[layout.centred, styles.button]}>

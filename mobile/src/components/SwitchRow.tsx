@@ -12,12 +12,12 @@ interface Props {
 }
 
 export function SwitchRow({ label, hint, leading, value, onChange }: Props): ReactNode {
-  const { page, text, outline } = useColors();
+  const { text, outline, divider } = useColors();
   const paint = {
-    trackColor: { true: text, false: outline },
-    ios_backgroundColor: outline,
-    thumbColor: page,
-    activeThumbColor: page,
+    trackColor: { true: outline, false: divider },
+    ios_backgroundColor: divider,
+    thumbColor: value ? text : outline,
+    activeThumbColor: text,
   };
   return (
     <View style={layout.row}>

@@ -7,12 +7,15 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   /** What screen readers add after the label. */
   about?: string;
+  /** Shown inside the field, which then leaves its label to the section's heading. */
+  unit?: string;
   invalid?: boolean;
 }
 
 export function TextField({
   label,
-  about,
+  unit,
+  about = unit,
   invalid = false,
   onBlur,
   style,
@@ -23,7 +26,7 @@ export function TextField({
   const borderColor = invalid ? colors.danger : focused ? colors.text : colors.outline;
   return (
     <View style={layout.tight}>
-      <Hint aria-hidden>{label}</Hint>
+      {unit === undefined && <Hint aria-hidden>{label}</Hint>}
       <TextInput
         aria-label={about ? `${label}, ${about}` : label}
         aria-invalid={invalid}
@@ -45,6 +48,11 @@ export function TextField({
         ]}
         {...rest}
       />
+      {unit !== undefined && (
+        <View aria-hidden style={[StyleSheet.absoluteFill, styles.unit]}>
+          <Hint>{unit}</Hint>
+        </View>
+      )}
     </View>
   );
 }
@@ -71,5 +79,11 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   marked: { borderWidth: 2, paddingHorizontal: SPACE.l - 1 },
+  unit: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: SPACE.l,
+    pointerEvents: 'none',
+  },
   empty: { fontFamily: TYPE.body.fontFamily },
 });

@@ -18,6 +18,14 @@ export const layout = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.m,
   },
+  /** Words, then an amount that moves to a line of its own rather than be cut. */
+  priced: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.s,
+  },
+  pricedWords: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
   tight: { gap: SPACE.xs },
   stack: { gap: SPACE.s },
   list: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.l },

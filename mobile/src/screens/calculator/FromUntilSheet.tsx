@@ -1,41 +1,16 @@
-import { MINUTES_PER_DAY } from '@mennyi/pricing';
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { Problem } from '../../components/Notice';
 import { Section } from '../../components/Section';
+import { Segmented } from '../../components/Segmented';
 import { Sheet, SheetBody, type SheetHandle } from '../../components/Sheet';
 import { NumberField } from '../../components/TextField';
 import { useServices } from '../../context/ServicesContext';
 import { useLocale } from '../../i18n';
 import { typedClock } from '../../lib/typed';
+import { fullHoursAfter, minutesBetween, WEEKDAYS, type Moment } from '../../lib/week';
 import { layout } from '../../theme';
-
-const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
-const MINUTES_PER_WEEK = WEEKDAYS.length * MINUTES_PER_DAY;
-
-interface Moment {
-  weekday: number;
-  time: string;
-}
-
-function fullHoursAfter(now: Date, hours: number): Moment {
-  const then = new Date(now);
-  then.setHours(now.getHours() + hours);
-  return { weekday: (then.getDay() + 6) % 7, time: `${then.getHours()}:00` };
-}
-
-/** An end that isn't after the start falls in the next week. */
-function minutesBetween(from: Moment, until: Moment): number | null {
-  const start = typedClock(from.time);
-  const end = typedClock(until.time);
-  if (start === null || end === null) {
-    return null;
-  }
-  const gap = (until.weekday - from.weekday) * MINUTES_PER_DAY + end - start;
-  return (gap + MINUTES_PER_WEEK) % MINUTES_PER_WEEK || MINUTES_PER_WEEK;
-}
 
 interface MomentProps {
   end: 'from' | 'until';
@@ -48,17 +23,13 @@ function MomentFields({ end, value, onChange }: MomentProps): ReactNode {
   const invalid = typedClock(value.time) === null;
   return (
     <Section title={t(`fromUntil.${end}`)}>
-      <View role="radiogroup" aria-label={t(`fromUntil.${end}`)} style={layout.wrap}>
-        {WEEKDAYS.map((name, weekday) => (
-          <Chip
-            key={weekday}
-            role="radio"
-            label={t(`fromUntil.weekdays.${name}`)}
-            selected={weekday === value.weekday}
-            onPress={() => onChange({ ...value, weekday })}
-          />
-        ))}
-      </View>
+      <Segmented
+        label={t(`fromUntil.${end}`)}
+        options={WEEKDAYS}
+        labelOf={weekday => t(`fromUntil.weekdays.${weekday}`)}
+        value={value.weekday}
+        onChange={weekday => onChange({ ...value, weekday })}
+      />
       <View style={layout.fields}>
         <NumberField
           label={t(`fromUntil.${end}Time`)}

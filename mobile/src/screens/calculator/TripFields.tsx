@@ -60,18 +60,18 @@ export function TripFields({ editor }: { editor: TripEditor }): ReactNode {
             {stepChip('−', -STEP_MIN)}
             {stepChip('+', STEP_MIN)}
           </View>
-          <TextLink label={t('fromUntil.title')} onPress={() => setPickingTimes(true)} />
+          <TextLink label={t('fromUntil.link')} onPress={() => setPickingTimes(true)} />
         </View>
       </Section>
       <Section title={t('calculator.distance')}>
         <Stepper
-          label={t('calculator.distanceKm')}
+          label={t('calculator.distance')}
           value={form.km}
           onChangeText={km => change({ km })}
           invalid={faults.km}
           range={TRIP_RANGES.distanceKm}
           step={STEP_KM}
-          stepsOf="km"
+          unit="km"
         />
         {faults.km && <Problem text={allowed(TRIP_RANGES.distanceKm)} />}
       </Section>

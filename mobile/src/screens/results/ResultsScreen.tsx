@@ -16,7 +16,7 @@ import type { StackProps } from '../../navigation/routes';
 import { layout } from '../../theme';
 import { SettingsButton } from '../shared/SettingsButton';
 import { useShare } from '../shared/useShare';
-import { listItems } from './listItems';
+import { listItems, type ListItem } from './listItems';
 import { ResultRow } from './ResultRow';
 import { ResultsDock } from './ResultsDock';
 import { ResultsTop } from './ResultsTop';
@@ -40,7 +40,7 @@ export function ResultsScreen({ navigation, route }: StackProps<'Results'>): Rea
   }, [rows, hero, sortBy, t]);
 
   // A longer trip has its own winner, which is at the top.
-  const scroller = useRef<FlatList>(null);
+  const scroller = useRef<FlatList<ListItem>>(null);
   useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [pricedTrip]);
 
   const extras = tripExtras(locale, trip, namesOf(list, trip, journey?.names));

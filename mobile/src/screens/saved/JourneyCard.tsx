@@ -20,8 +20,13 @@ interface Props {
 export function JourneyCard({ journey, onAction }: Props): ReactNode {
   const { t } = useLocale();
   const swipeable = useRef<SwipeableMethods>(null);
-  // From the start of a swipe until the row has closed again, a press must not open the journey.
   const [swiped, setSwiped] = useState(false);
+  // The touch that swipes the row open, or closes it again, is not a press.
+  const press = (action: 'open' | 'menu'): void => {
+    if (!swiped) {
+      onAction(action, journey);
+    }
+  };
 
   const swipeActions = (): ReactNode => (
     <View style={styles.actions}>
@@ -54,7 +59,7 @@ export function JourneyCard({ journey, onAction }: Props): ReactNode {
       <Card style={styles.card}>
         <Touchable
           style={[layout.grow, styles.facts]}
-          onPress={() => !swiped && onAction('open', journey)}
+          onPress={() => press('open')}
           accessibilityActions={JOURNEY_ACTIONS.map(({ name }) => ({
             name,
             label: t(`saved.${name}`),
@@ -67,7 +72,7 @@ export function JourneyCard({ journey, onAction }: Props): ReactNode {
         <IconButton
           icon="dots-horizontal"
           label={t('saved.actions', { name: journey.name })}
-          onPress={() => onAction('menu', journey)}
+          onPress={() => press('menu')}
         />
       </Card>
     </Swipeable>

@@ -31,7 +31,6 @@ export function TimesField({ value, onChange, about }: Props): ReactNode {
         invalid={invalid}
         range={TRIP_RANGES.timesPerMonth}
         step={1}
-        stepsOf={about ?? t('journey.times')}
       />
       {invalid && <Problem text={allowed(TRIP_RANGES.timesPerMonth)} />}
     </>

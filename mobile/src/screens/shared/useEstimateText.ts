@@ -35,8 +35,8 @@ export function useEstimateText(row: Row, trip: Trip): EstimateText {
     row.overCap && warning(t('results.overCap')),
     row.zoneNotServed && warning(t('results.zoneNotServed')),
     ...(row.available ? howToGet(row, setting) : []),
-    preferences.showAlternatives && cheaperPlan(row, setting),
     row.available && usesMadeUpFigures(row, trip) && { text: t('results.madeUp'), tone: 'muted' },
+    preferences.showAlternatives && cheaperPlan(row, setting),
   ];
   return {
     provider: row.vehicle.provider.source.name,

@@ -34,7 +34,7 @@ export function useShare(): Sharing {
       ...rows
         .filter((row, at) => row.available && (at < SHARED_ROWS || row === opened))
         .map(lineOf),
-      t('results.source', { version: list.version }),
+      t('settings.estimates'),
       ...(list.sample ? [t('common.sample')] : []),
       t('share.link', { link: linkTo(trip) }),
     ];

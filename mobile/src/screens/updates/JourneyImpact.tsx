@@ -1,6 +1,7 @@
 import { updateImpact, type PreparedList } from '@mennyi/pricing';
 import { memo, type ReactNode } from 'react';
-import { AmountRow } from '../../components/AmountRow';
+import { View } from 'react-native';
+import { AppText, Hint } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { usePreparedList } from '../../context/PricesContext';
@@ -30,13 +31,13 @@ export const JourneyImpact = memo(({ journey, next }: Props): ReactNode => {
   const gap = before && after && priceGap(locale, shown(after.totalHuf) - shown(before.totalHuf));
   return (
     <Card style={layout.tight}>
-      <AmountRow
-        label={journey.name}
-        amount={
-          before || after ? totalChange(locale, shown, before, after) : locale.t('common.noCar')
-        }
-        note={gap ?? undefined}
-      />
+      <AppText>{journey.name}</AppText>
+      <View style={layout.spread}>
+        <AppText variant="strong" style={layout.shrink}>
+          {before || after ? totalChange(locale, shown, before, after) : locale.t('common.noCar')}
+        </AppText>
+        {gap && <Hint tone={gap.tone}>{gap.text}</Hint>}
+      </View>
       {newWinner && after && (
         <Notice
           icon="swap-vertical"
