@@ -1,6 +1,6 @@
 import type { Path } from '../fields/path';
 import { addNew, eachItem, limitCount, report, type Audit } from './audit';
-import { quote, type Fault } from './fault';
+import { MAX_FAULTS, quote, type Fault } from './fault';
 import { vehicleKey } from './identity';
 import { MAX_COMBINING_PACKAGES, MAX_PACKAGES, MAX_TARIFFS, MAX_VIGNETTES } from './limits';
 import type { DraftList, Plan, Provider, Tariff } from './priceList';
@@ -65,7 +65,7 @@ function auditPlan(audit: Audit, plan: Plan, path: Path, zoneIds: Set<unknown>):
     );
   }
   for (const zoneId of isGroup(plan.zoneFeesHuf) ? Object.keys(plan.zoneFeesHuf) : []) {
-    if (!zoneIds.has(zoneId)) {
+    if (!zoneIds.has(zoneId) && audit.faults.length <= MAX_FAULTS) {
       report(
         audit,
         [...path, 'zoneFeesHuf', zoneId],

@@ -15,12 +15,21 @@ export function shapeFaults(
 ): Fault[] {
   const faults: Fault[] = [];
   const path: (string | number)[] = [];
+  // Most values of a list are repeats, which need no second look.
+  const accepted = new Map<z.core.$ZodType, Set<unknown>>();
 
   /** Says whether to go on. */
   function visitAt(step: string | number, value: unknown, schema: z.core.$ZodType): boolean {
-    path.push(step);
-    visit(value, schema);
-    path.pop();
+    const known = accepted.get(schema);
+    if (!known?.has(value)) {
+      const faultsBefore = faults.length;
+      path.push(step);
+      visit(value, schema);
+      path.pop();
+      if (typeof value !== 'object' && faults.length === faultsBefore) {
+        accepted.set(schema, (known ?? new Set()).add(value));
+      }
+    }
     return faults.length <= MAX_FAULTS;
   }
 
