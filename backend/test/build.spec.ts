@@ -10,6 +10,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import request from 'supertest';
 import { dependencies } from '../package.json';
+import { startDatabaseProxy } from './databaseProxy';
 
 const UNSET = { DATABASE_URL: undefined, HOST: undefined, PORT: undefined };
 
@@ -66,13 +67,19 @@ it("reads the root .env, and serves what the built curator's tool publishes", as
     .expect(200, /City car/);
 });
 
-it('ends with status 0 on SIGTERM, although a client never finishes its request', async () => {
-  server = start();
-  const { hostname, port } = new URL(await server.url());
-  const client = connect(Number(port), hostname).on('error', () => {});
-  await once(client.resume(), 'connect');
-  client.write('GET /health HTTP/1.1\r\n');
-  expect(await server.stop()).toBe(0);
+it('ends with status 0 on SIGTERM, although a client and the database both hang', async () => {
+  const proxy = await startDatabaseProxy(database.url);
+  try {
+    server = start({ DATABASE_URL: proxy.url });
+    const { hostname, port } = new URL(await server.url());
+    proxy.hang();
+    const client = connect(Number(port), hostname).on('error', () => {});
+    await once(client.resume(), 'connect');
+    client.write('GET /health HTTP/1.1\r\n');
+    expect(await server.stop()).toBe(0);
+  } finally {
+    proxy.close();
+  }
 });
 
 it('logs why it cannot read the database, but no password and nothing about a client', async () => {

@@ -19,7 +19,7 @@ export async function startPriceSource(settings: DevSettings): Promise<PriceSour
       );
     });
     const { url } = await startServerOn(DATABASE_URL, settings);
-    const state = seeded ? 'was empty, so the sample list was published' : 'was left as it is';
+    const state = seeded ? 'was empty, so the sample list was published' : 'keeps its own prices';
     return { url, description: `our server at ${url}. The database at DATABASE_URL ${state}.` };
   }
   if (PRICE_SERVICE_URL) {
