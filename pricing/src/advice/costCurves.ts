@@ -1,9 +1,9 @@
 import type { PreparedList, PreparedProvider, Vehicle } from '../estimate/prepared';
 import { enabledProviders, type Profile } from '../estimate/profile';
 import { servesEndZone } from '../estimate/rank';
-import { extendTrip, type Trip } from '../schema/trip';
+import type { Trip } from '../schema/trip';
 import { usableTariffs } from './plans';
-import { leaderOf, sampleGrowth } from './sampleGrowth';
+import { sampleGrowth, type Extension } from './sampleGrowth';
 
 export interface CostCurves {
   /** The same ascending durations in each. A null total means that the provider has no car. */
@@ -22,22 +22,15 @@ export interface CostCurves {
 export function costCurves(
   list: PreparedList,
   trip: Trip,
-  { extraMin, extraKm }: { extraMin: number; extraKm: number },
+  extension: Extension,
   profile: Profile,
   includes: (vehicle: Vehicle) => boolean = () => true,
 ): CostCurves {
   const providers = enabledProviders(list, profile).filter(one => servesEndZone(one, trip));
-  const samples = sampleGrowth(
-    providers.map(({ vehicles }) =>
-      vehicles.flatMap(vehicle => (includes(vehicle) ? usableTariffs(vehicle, profile) : [])),
-    ),
-    trip.durationMin,
-    trip.durationMin + extraMin,
-    durationMin => {
-      const addedMin = durationMin - trip.durationMin;
-      return addedMin === 0 ? trip : extendTrip(trip, addedMin, (extraKm * addedMin) / extraMin);
-    },
+  const tariffsByProvider = providers.map(({ vehicles }) =>
+    vehicles.flatMap(vehicle => (includes(vehicle) ? usableTariffs(vehicle, profile) : [])),
   );
+  const samples = sampleGrowth(tariffsByProvider, trip, extension);
 
   return {
     series: providers
@@ -52,7 +45,7 @@ export function costCurves(
     leaders: samples
       .map(sample => ({
         fromMin: sample.durationMin,
-        provider: leaderOf(sample),
+        provider: sample.leader,
         totalHuf: sample.cheapest?.totalHuf ?? null,
       }))
       .filter((leader, index, all) => leader.provider !== all[index - 1]?.provider),

@@ -6,6 +6,8 @@ import type { RentalUnderWay } from './underWay';
 
 const LONGEST_MIN = TRIP_RANGES.durationMin.max + TRIP_RANGES.extraMin.max;
 const FARTHEST_KM = TRIP_RANGES.distanceKm.max + TRIP_RANGES.extraKm.max;
+/** A total that outlasts this many packages is taken never to change. */
+const MAX_STRETCHES = 300;
 
 export function paidMinutes(rental: RentalUnderWay, trip: Trip): number | null {
   const { durationMin } = trip;
@@ -39,14 +41,14 @@ function paidUnits(
   const totalHuf = totalAt(0);
   const isPaid = (extra: number): boolean => totalAt(extra) === totalHuf;
   let paid = 0;
-  while (paid < most && isPaid(paid + 1)) {
+  for (let stretches = 1; isPaid(paid + 1); stretches++) {
     paid = lastWhere(isPaid, paid + 1, Math.min(most, risingEnd(paid + 1)));
-  }
-  if (paid === 0 || paid >= most) {
-    return null;
+    if (paid >= most || stretches > MAX_STRETCHES) {
+      return null;
+    }
   }
   // If as much again costs a forint at most, it was only rounding that made it free.
-  return Math.abs(totalAt(2 * paid) - totalHuf) > 1 ? paid : null;
+  return paid > 0 && Math.abs(totalAt(2 * paid) - totalHuf) > 1 ? paid : null;
 }
 
 /** `holds` is true at `from`, and once false it stays so. */

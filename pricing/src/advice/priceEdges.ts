@@ -29,6 +29,8 @@ export interface PriceEdges {
     overCap: boolean;
     /** The package was picked or booked beforehand, so the delay is priced on it. */
     onSamePackage: boolean;
+    /** That package has no overtime: the delay pays for a whole further one. */
+    buysAgain: boolean;
   };
 }
 
@@ -38,7 +40,8 @@ export function priceEdges(row: Row, trip: Trip, profile: Profile): PriceEdges |
     return null;
   }
   const rental = rentalUnderWay(row, profile);
-  const lateHuf = rental.totalHuf(extendTrip(trip, DELAY_MIN, 0));
+  const late = extendTrip(trip, DELAY_MIN, 0);
+  const lateHuf = rental.totalHuf(late);
   const overCap = lateHuf === Infinity;
   return {
     paidMin: paidMinutes(rental, trip),
@@ -49,8 +52,14 @@ export function priceEdges(row: Row, trip: Trip, profile: Profile): PriceEdges |
       extraHuf: overCap ? 0 : lateHuf - row.totalHuf,
       overCap,
       onSamePackage: rental.onSamePackage,
+      buysAgain: rental.onSamePackage && !overCap && repeatsFor(row, late),
     },
   };
+}
+
+function repeatsFor({ option }: Row, late: Trip): boolean {
+  const repeats = option.kind === 'package' && option.parts.some(({ pkg }) => pkg.repeats);
+  return repeats && late.durationMin > coveredMin(option);
 }
 
 /** The nearest end of other packages that cost less. Saving the row's own overtime is no news. */

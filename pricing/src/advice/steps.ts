@@ -4,7 +4,10 @@ import { MINUTES_PER_DAY } from '../numbers/format';
 
 // These say at which durations the engine is worth asking, so that no advice tries every minute.
 
-/** The first duration from `fromMin` on at which a day, a package or a limit runs out. */
+/** A chain with more places to start a package has a step nearly every minute. */
+const MAX_STARTS = 32;
+
+/** The first duration from `fromMin` on at which a day, a package or a limit may run out. */
 export function nextStep(tariff: PreparedTariff, fromMin: number): number {
   return Math.min(
     fromMin + leftOf(MINUTES_PER_DAY, fromMin),
@@ -53,6 +56,9 @@ function nextChainEnd(longestFirst: readonly PreparedPackage[], fromMin: number)
   const sinceStarts = new Set([fromMin]);
   let leftMin = Infinity;
   for (const { durationMin } of longestFirst) {
+    if (sinceStarts.size > MAX_STARTS) {
+      return fromMin;
+    }
     for (const elapsedMin of Array.from(sinceStarts)) {
       leftMin = Math.min(leftMin, leftOf(durationMin, elapsedMin));
       sinceStarts.add(elapsedMin % durationMin);
