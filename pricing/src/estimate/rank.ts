@@ -20,17 +20,18 @@ type AccessByPlan = PlanAccess[];
 
 /** One row for each vehicle: the available ones first, cheapest first. */
 export function rankTrip(list: PreparedList, trip: Trip, profile: Profile): Row[] {
-  const rows: Row[] = [];
+  const available: Row[] = [];
+  const unavailable: Row[] = [];
   for (const provider of enabledProviders(list, profile)) {
     const access = accessByPlan(provider, profile);
     for (const vehicle of provider.vehicles) {
       const row = rowOf(vehicle, trip, access);
       if (row) {
-        rows.push(row);
+        (row.available ? available : unavailable).push(row);
       }
     }
   }
-  return rows.sort(compareRows);
+  return available.sort(compareOffers).concat(unavailable.sort(compareOffers));
 }
 
 /** The row that `rankTrip` gives this vehicle, or null when no usable plan offers it. */
@@ -52,13 +53,6 @@ export function servesEndZone(provider: PreparedProvider, trip: Trip): boolean {
   return trip.zoneId === null || provider.zones.has(trip.zoneId);
 }
 
-function compareRows(a: Row, b: Row): number {
-  if (a.available !== b.available) {
-    return a.available ? -1 : 1;
-  }
-  return compareOffers(a, b);
-}
-
 function accessByPlan(provider: PreparedProvider, profile: Profile): AccessByPlan {
   return provider.plans.map(plan => planAccess(plan, profile));
 }
@@ -74,10 +68,11 @@ function rowOf(vehicle: Vehicle, trip: Trip, access: AccessByPlan): Row | null {
   const overCap = withinCap === null;
   const zoneNotServed = !servesEndZone(vehicle.provider, trip);
   const available = !overCap && !zoneNotServed;
-  const alternative = available
-    ? (ifBelow(cheapestAmong(vehicle, trip, access, 'open', durationMin), totalHuf) ??
-      ifBelow(cheapestAmong(vehicle, trip, access, 'restricted', durationMin), totalHuf))
-    : null;
+  const alternative =
+    available && vehicle.tariffs.length > 1
+      ? (ifBelow(cheapestAmong(vehicle, trip, access, 'open', durationMin), totalHuf) ??
+        ifBelow(cheapestAmong(vehicle, trip, access, 'restricted', durationMin), totalHuf))
+      : null;
   return { tariff, option, totalHuf, vehicle, available, overCap, zoneNotServed, alternative };
 }
 
