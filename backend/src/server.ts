@@ -1,14 +1,11 @@
 import type { INestApplication, NestApplicationOptions } from '@nestjs/common';
 import { ConfigService, type ConfigModuleOptions } from '@nestjs/config';
 import { NestFactory } from '@nestjs/core';
-import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
-import { setTimeout } from 'node:timers';
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import { AppModule } from './app.module';
 import type { ServerSettings } from './config/settings';
-import { SECURITY_HEADERS } from './securityHeaders';
-
-const REQUEST_TIMEOUT_MS = 30_000;
-const SHUTDOWN_GRACE_MS = 3_000;
+import { createAdapter } from './httpAdapter';
+import { PricelistShortcut } from './pricelist/pricelist.shortcut';
 
 /** Resolves once it listens. Where the settings come from is the entry point's choice. */
 export async function startServer(
@@ -17,9 +14,10 @@ export async function startServer(
 ): Promise<INestApplication> {
   const app = await NestFactory.create<NestFastifyApplication>(
     await AppModule.forRoot(config),
-    createAdapter(),
+    createAdapter((request, response) => shortcut.tryAnswer(request, response)),
     { logger, bodyParser: false, abortOnError: false },
   );
+  const shortcut: PricelistShortcut = app.get(PricelistShortcut);
   app.enableCors({ origin: '*', methods: ['GET', 'HEAD'] });
   await app.init();
   const settings = app.get<ConfigService<ServerSettings, true>>(ConfigService);
@@ -30,23 +28,4 @@ export async function startServer(
     throw new Error(`${(error as Error).message}. Check PORT and HOST.`);
   }
   return app;
-}
-
-function createAdapter(): FastifyAdapter {
-  const adapter = new FastifyAdapter({
-    skipMiddie: true,
-    requestTimeout: REQUEST_TIMEOUT_MS,
-    return503OnClosing: false,
-  });
-  const fastify = adapter.getInstance();
-  fastify.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(SECURITY_HEADERS);
-    done();
-  });
-  // A client that never finishes its request must not hold up a shutdown.
-  fastify.addHook('preClose', done => {
-    setTimeout(() => fastify.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
-    done();
-  });
-  return adapter;
 }

@@ -1,7 +1,6 @@
 import { negotiate } from '@fastify/accept-negotiator';
-import type { FastifyReply } from 'fastify';
 import { hash } from 'node:crypto';
-import type { IncomingHttpHeaders, OutgoingHttpHeaders } from 'node:http';
+import type { IncomingHttpHeaders, OutgoingHttpHeaders, ServerResponse } from 'node:http';
 import { promisify } from 'node:util';
 import { constants, gzip } from 'node:zlib';
 import { SECURITY_HEADERS } from '../securityHeaders';
@@ -52,9 +51,9 @@ export async function prepareJson(value: unknown): Promise<PreparedJson> {
   };
 }
 
-export function sendPrepared(reply: FastifyReply, prepared: PreparedJson): void {
-  const { status, headers, body } = answerTo(reply.request.headers, prepared);
-  reply.hijack().raw.writeHead(status, headers).end(body);
+export function sendPrepared(response: ServerResponse, prepared: PreparedJson): void {
+  const { status, headers, body } = answerTo(response.req.headers, prepared);
+  response.writeHead(status, headers).end(body);
 }
 
 function answerTo(request: IncomingHttpHeaders, prepared: PreparedJson): Answer {

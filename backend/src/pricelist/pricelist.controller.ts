@@ -9,11 +9,13 @@ export class PricelistController {
 
   @Get('latest')
   latest(@Res() reply: FastifyReply): void {
-    sendPrepared(reply, this.prices.live().list);
+    const { list } = this.prices.live();
+    sendPrepared(reply.hijack().raw, list);
   }
 
   @Get('version')
   version(@Res() reply: FastifyReply): void {
-    sendPrepared(reply, this.prices.live().version);
+    const { version } = this.prices.live();
+    sendPrepared(reply.hijack().raw, version);
   }
 }

@@ -8,6 +8,7 @@ import {
   type OnModuleDestroy,
   type OnModuleInit,
 } from '@nestjs/common';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { failureReason, type Publication } from '../database';
 import { DatabaseService } from '../database/database.service';
 import { prepareJson, type PreparedJson } from './preparedJson';
@@ -35,8 +36,7 @@ export class PricelistService implements OnModuleInit, OnModuleDestroy {
   /** Undefined until the database has been read; null while nothing is published. */
   private held?: LiveList | null;
   private failure: string | null = null;
-  private nextPoll?: NodeJS.Timeout;
-  private stopped = false;
+  private readonly polling = new AbortController();
 
   constructor(@Inject(DatabaseService) private readonly database: DatabaseService) {}
 
@@ -45,8 +45,7 @@ export class PricelistService implements OnModuleInit, OnModuleDestroy {
   }
 
   onModuleDestroy(): void {
-    this.stopped = true;
-    clearTimeout(this.nextPoll);
+    this.polling.abort();
   }
 
   hasList(): boolean {
@@ -77,7 +76,8 @@ export class PricelistService implements OnModuleInit, OnModuleDestroy {
 
   private async poll(): Promise<void> {
     const failure = await this.refresh().then(() => null, failureReason);
-    if (this.stopped) {
+    const { signal } = this.polling;
+    if (signal.aborted) {
       return;
     }
     if (failure !== this.failure) {
@@ -86,7 +86,10 @@ export class PricelistService implements OnModuleInit, OnModuleDestroy {
       );
     }
     this.failure = failure;
-    this.nextPoll = setTimeout(() => void this.poll(), POLL_MS);
+    sleep(POLL_MS, null, { signal }).then(
+      () => this.poll(),
+      () => {},
+    );
   }
 
   private async refresh(): Promise<void> {
