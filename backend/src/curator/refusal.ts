@@ -6,17 +6,18 @@ export interface Problem {
   message: string;
 }
 
-const MAX_PROBLEMS_SHOWN = 1_000;
+export const MAX_PROBLEMS_SHOWN = 1_000;
 
 /** A file that can't be used, with everything that is wrong in it. */
 export function refusal(file: string, problems: readonly Problem[]): Error {
   const lines = problems
     .slice(0, MAX_PROBLEMS_SHOWN)
     .map(({ place, message }) => `  ${place && `${place}: `}${message}`);
+  const count = counted(lines.length, 'fault');
   if (problems.length > lines.length) {
-    lines.push(`  … and ${formatNumber(problems.length - lines.length, 'en')} more.`);
+    lines.push('  There are more. Fix these, then check again.');
   }
-  return new Error([`${file} has ${counted(problems.length, 'fault')}:`, ...lines].join('\n'));
+  return new Error([`${file} has ${count}:`, ...lines].join('\n'));
 }
 
 /** "1 fault" or "2,000 tariffs". */
@@ -24,6 +25,6 @@ export function counted(count: number, noun: string): string {
   return `${formatNumber(count, 'en')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-export function megabytes(bytes: number): string {
-  return `${Math.ceil(bytes / 10_000) / 100} MB`;
+export function cite(text: string): string {
+  return `"${text.length > 60 ? `${text.slice(0, 60)}…` : text}"`;
 }

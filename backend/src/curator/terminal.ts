@@ -4,6 +4,9 @@ import { createInterface } from 'node:readline';
 /** A script that keeps its input open and never answers must not wait for ever. */
 const PIPED_ANSWER_MS = 5_000;
 
+/** cli-table3 takes quadratic time, so a long table continues under a new heading. */
+const ROWS_PER_TABLE = 100;
+
 export function say(text: string): void {
   process.stdout.write(`${printable(text)}\n`);
 }
@@ -24,8 +27,9 @@ export function table(columns: Record<string, 'left' | 'right'>, rows: string[][
     colAligns: Object.values(columns),
     style: { head: [], border: [], compact: true },
   });
-  grid.push(...rows.map(row => row.map(printable)));
-  return grid.toString();
+  grid.push(...rows.slice(0, ROWS_PER_TABLE).map(row => row.map(printable)));
+  const rest = rows.slice(ROWS_PER_TABLE);
+  return grid.toString() + (rest.length > 0 ? `\n${table(columns, rest)}` : '');
 }
 
 export function confirm(question: string): Promise<boolean> {

@@ -1,5 +1,9 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { counted } from '../refusal';
 import { readBytes } from './disk';
+
+/** Megabytes of empty objects would take gigabytes once parsed. */
+const MAX_ENTRIES = 1_000_000;
 
 export async function readJson(file: string): Promise<unknown> {
   const text = legacyHookDecode(await readBytes(file));
@@ -7,6 +11,11 @@ export async function readJson(file: string): Promise<unknown> {
   const garbled = text.indexOf('\ufffd');
   if (garbled >= 0) {
     throw new Error(`${file} has unreadable letters on line ${lineAt(garbled)}. Save it as UTF-8.`);
+  }
+  if (text.split(/[[{]/, MAX_ENTRIES + 2).length > MAX_ENTRIES + 1) {
+    throw new Error(
+      `${file} has too many entries. A file can have ${counted(MAX_ENTRIES, 'object')} and arrays.`,
+    );
   }
   try {
     return JSON.parse(text) as unknown;

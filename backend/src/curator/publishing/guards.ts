@@ -1,5 +1,4 @@
 import { diffLists, LIST_RANGES, MAX_LIST_BYTES, type DraftList } from '@mennyi/pricing';
-import { megabytes } from '../refusal';
 import { largeChanges } from './largeChanges';
 
 export interface Waivers {
@@ -44,4 +43,8 @@ export function sizeObjections(draft: DraftList): string[] {
     `The list is too large to publish: it would be served as ${megabytes(bytes)}, and phones ` +
       `can keep ${megabytes(MAX_LIST_BYTES)}. Remove some tariffs, packages or notes.`,
   ];
+}
+
+function megabytes(bytes: number): string {
+  return `${Math.ceil(bytes / 10_000) / 100} MB`;
 }

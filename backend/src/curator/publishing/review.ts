@@ -16,6 +16,7 @@ import {
 import { describeTrip } from '../quoting/quoteTable';
 import { counted } from '../refusal';
 import { table } from '../terminal';
+import { staleCautions, zoneCautions } from './cautions';
 
 const TYPICAL_TRIPS = [
   simpleTrip(15, 5),
@@ -41,9 +42,8 @@ export function reviewAgainstLive(live: PriceList | null, draft: DraftList): str
   const heading = live
     ? `Compared with the live list, version ${live.version}:`
     : 'Nothing is published yet, so everything is added:';
-  const stale = live && draft.version !== undefined && draft.version < live.version;
-  const caution = `Your file began as version ${draft.version}. Check that it undoes no later change by accident.`;
-  return [heading, reviewOf(live, draft), ...(stale ? [caution] : [])].join('\n\n');
+  const cautions = [...staleCautions(live, draft), ...zoneCautions(draft)];
+  return [heading, reviewOf(live, draft), ...cautions].join('\n\n');
 }
 
 /** What users will see on the Updates tab, and what it does to typical trips. */

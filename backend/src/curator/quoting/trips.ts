@@ -1,6 +1,6 @@
 import { formatPath, tripSchema, type DraftList, type Path } from '@mennyi/pricing';
 import { z } from 'zod';
-import { refusal, type Problem } from '../refusal';
+import { cite, MAX_PROBLEMS_SHOWN, refusal, type Problem } from '../refusal';
 
 const ids = z.array(z.string()).default([]);
 const requestSchema = tripSchema.safeExtend({ heldPlanIds: ids, eligibility: ids });
@@ -14,21 +14,33 @@ export function checkTrips(file: string, input: unknown): TripRequest[] {
       `${file} must hold an array of trips, such as [{"durationMin": 20, "distanceKm": 10}].`,
     );
   }
-  const { data, error } = z.array(requestSchema).safeParse(input, { reportInput: true });
-  if (error) {
-    throw refusal(file, error.issues.map(problemOf));
+  const requests: TripRequest[] = [];
+  const problems: Problem[] = [];
+  for (let at = 0; at < input.length && problems.length <= MAX_PROBLEMS_SHOWN; at++) {
+    const { data, error } = requestSchema.safeParse(input[at], { reportInput: true });
+    error?.issues.forEach(issue => problems.push(problemOf(issue, at)));
+    if (data) {
+      requests.push(data);
+    }
   }
-  return data;
+  if (problems.length > 0) {
+    throw refusal(file, problems);
+  }
+  return requests;
 }
 
-function problemOf(issue: z.core.$ZodIssue): Problem {
-  const [index, ...path] = issue.path as Path;
-  const place = [`Trip ${Number(index) + 1}`, formatPath(path)].filter(Boolean).join(', ');
+function problemOf(issue: z.core.$ZodIssue, at: number): Problem {
+  const path = issue.path as Path;
+  const place = [`Trip ${at + 1}`, formatPath(path)].filter(Boolean).join(', ');
   if (issue.code === 'unrecognized_keys' && path.length === 0) {
     const known = Object.keys(requestSchema.shape).join(', ');
-    return { place, message: `unknown field "${issue.keys.join('", "')}". A trip has: ${known}.` };
+    return {
+      place,
+      message: `unknown field ${cite(issue.keys.join(', '))}. A trip has: ${known}.`,
+    };
   }
-  return { place, message: `${issue.input === undefined ? 'missing; ' : ''}${issue.message}.` };
+  const text = typeof issue.input === 'string' ? `is the text ${cite(issue.input)}; ` : '';
+  return { place, message: `${issue.input === undefined ? 'missing; ' : text}${issue.message}.` };
 }
 
 /** Ids that the list doesn't know. They change no total, but are likely to be typos. */

@@ -42,7 +42,7 @@ describe('a bad workbook', () => {
 
   it('is refused when it unpacks to something huge, also if its headers deny it', async () => {
     const bomb = withXml(clean, TARIFFS_XML, xml => xml.padEnd(65_000_000));
-    await expect(read(bomb)).rejects.toThrow('it unpacks to more than 64 MB');
+    await expect(read(bomb)).rejects.toThrow('more than 64,000,000 bytes once unpacked');
 
     const size = Buffer.alloc(4);
     size.writeUInt32LE(65_000_000);
@@ -58,12 +58,27 @@ describe('a bad workbook', () => {
     '<row r="1e12"><c r="A9"><v>1</v></c></row>',
     '<row r="9"><c r="&#88;FD9"><v>1</v></c></row>',
   ])('is refused when a tiny sheet names a far cell: %s', async row => {
-    await expect(read(withRows(row))).rejects.toThrow(/too large: a sheet reaches (cell|row)/);
+    await expect(read(withRows(row))).rejects.toThrow(/too large: .* (rows|columns) on a sheet/);
   });
 
-  it('is refused when its sheets span too many cells', async () => {
-    const bytes = withRows('<row r="99999"><c r="GA99999"><v>1</v></c></row>');
-    await expect(read(bytes)).rejects.toThrow('span more than 3,000,000 cells');
+  it.each([
+    ['cells', () => '<row r="99999"><c r="GA99999"><v>1</v></c></row>'],
+    ['rows', () => '<row> </row>'.repeat(100_000)],
+    ['XML tags', () => '<a>'.repeat(6_000_000)],
+    ['bytes in one text', () => `<c${' t="e"'.repeat(50_000)}`],
+  ])('is refused when it has too many %s', async (what, rows) => {
+    await expect(read(withRows(rows()))).rejects.toThrow(`000 ${what}`);
+  });
+
+  it('is refused when many cells share one long text', async () => {
+    const rows = Array.from(
+      { length: 999 },
+      (_, n) => `<row r="${n + 9}"><c r="A${n + 9}" t="s"><v>0</v></c></row>`,
+    );
+    const bytes = withXml(withRows(rows.join('')), 'xl/sharedStrings.xml', xml =>
+      xml.replace('Mennyi', 'long '.repeat(6_000)),
+    );
+    await expect(read(bytes)).rejects.toThrow('characters of text');
   });
 
   it('is refused when many sheets claim one part', async () => {

@@ -4,9 +4,9 @@ import {
   insertElementMarkupAccordingToOrderOfSiblings as insertElement,
   sanitizeTextContent,
 } from 'write-excel-file/utility';
+import { LIMITS } from './limits';
 import { choicesOf } from './readCell';
 import { TAB_ORDER } from './sheets';
-import { MAX_ROWS } from './sheetXml';
 
 const SHEET_XML = 'xl/worksheets/sheet{id}.xml';
 
@@ -27,7 +27,7 @@ export const dropdowns: Feature<FileContent | string> = {
 };
 
 function dropdown(column: number, choices: string[]): string {
-  const cells = `${getCellAddress(1, column)}:${getCellAddress(MAX_ROWS - 1, column)}`;
+  const cells = `${getCellAddress(1, column)}:${getCellAddress(LIMITS['rows on a sheet'] - 1, column)}`;
   const formula = `<formula1>"${sanitizeTextContent(choices.join(','))}"</formula1>`;
   return choices.length > 0
     ? `<dataValidation type="list" allowBlank="1" sqref="${cells}">${formula}</dataValidation>`

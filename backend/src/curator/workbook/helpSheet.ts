@@ -2,7 +2,7 @@ import type { FileContent, Row, Sheet } from 'write-excel-file/universal-single-
 import { TAB_ORDER } from './sheets';
 
 const TEXT_WIDTH = 100;
-const LINE_HEIGHT = 15;
+export const LINE_HEIGHT = 15;
 
 const TOPICS: Record<string, [string, string][]> = {
   'How to': [

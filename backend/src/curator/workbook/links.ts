@@ -1,7 +1,7 @@
 import { foldName } from '@mennyi/pricing';
+import { cite } from '../refusal';
 import type { Column, Item, Link } from './layout';
 import type { Table } from './table';
-import { cite } from './text';
 
 /** A row that has been read. */
 export interface Entry {

@@ -4,13 +4,9 @@ import { buffer } from 'node:stream/consumers';
 import { crc32 } from 'node:zlib';
 import readXlsx from 'read-excel-file/universal';
 import { fromBufferPromise } from 'yauzl';
-import { counted, megabytes } from '../refusal';
+import { limit, TooLarge } from './limits';
 import type { Cell } from './readCell';
-import { prepareSheet, TooLarge } from './sheetXml';
-
-const MAX_UNPACKED_BYTES = 64_000_000;
-const MAX_CELLS = 3_000_000;
-const MAX_PARTS = 1_000;
+import { prepareSheet } from './sheetXml';
 
 export interface Grid {
   sheet: string;
@@ -20,7 +16,8 @@ export interface Grid {
 export async function openWorkbook(file: string, bytes: Buffer): Promise<Grid[]> {
   try {
     // The library gets only what was unpacked and measured here, never the file itself.
-    return await readXlsx(zipSync(await unpack(bytes), { level: 0 }));
+    const measured = zipSync(await unpack(bytes), { level: 0 });
+    return trimmed(await readXlsx(measured, { trim: false }));
   } catch (error) {
     throw new Error(
       error instanceof TooLarge
@@ -32,30 +29,22 @@ export async function openWorkbook(file: string, bytes: Buffer): Promise<Grid[]>
 
 async function unpack(bytes: Buffer): Promise<Record<string, Uint8Array>> {
   const zip = await fromBufferPromise(bytes);
-  limit(zip.entryCount, MAX_PARTS, `it has more than ${counted(MAX_PARTS, 'part')}`);
+  limit('parts', zip.entryCount);
   const parts: Record<string, Buffer> = {};
-  let unpackedBytes = 0;
-  let cells = 0;
+  const total = { bytes: 0, tags: 0, cells: 0 };
   for await (const entry of zip.eachEntry()) {
     if (!/\.(xml|rels)$/.test(entry.fileName)) {
       continue;
     }
     // yauzl stops at the first byte past the size that an entry declares, so this can't be a lie.
-    unpackedBytes += entry.uncompressedSize;
-    limit(
-      unpackedBytes,
-      MAX_UNPACKED_BYTES,
-      `it unpacks to more than ${megabytes(MAX_UNPACKED_BYTES)}`,
-    );
-    let part = await buffer(await zip.openReadStreamPromise(entry));
+    limit('bytes once unpacked', (total.bytes += entry.uncompressedSize));
+    const part = await buffer(await zip.openReadStreamPromise(entry));
     assert.equal(crc32(part), entry.crc32);
-    if (/[<:]sheetData[\s/>]/.test(part.toString('latin1'))) {
-      const sheet = prepareSheet(part.toString());
-      cells += sheet.cells;
-      limit(cells, MAX_CELLS, `its sheets span more than ${counted(MAX_CELLS, 'cell')}`);
-      part = Buffer.from(sheet.xml);
-    }
-    parts[entry.fileName] = part;
+    const xml = part.toString();
+    limit('XML tags', (total.tags += countTags(xml)));
+    const sheet = xml.includes('sheetData') ? prepareSheet(xml) : undefined;
+    limit('cells, counting the empty ones between', (total.cells += sheet?.cells ?? 0));
+    parts[entry.fileName] = sheet ? Buffer.from(sheet.xml) : part;
   }
   // A part that several sheets claim would be read again for each.
   assertUnique(parts['xl/workbook.xml'], /:id=["'][^"']*/g);
@@ -63,13 +52,33 @@ async function unpack(bytes: Buffer): Promise<Record<string, Uint8Array>> {
   return parts;
 }
 
+function countTags(xml: string): number {
+  let tags = 0;
+  for (let at = 0; at < xml.length; tags++) {
+    const next = xml.indexOf('>', at) + 1 || xml.length;
+    limit('bytes in one text', next - at);
+    at = next;
+  }
+  return tags;
+}
+
 function assertUnique(part: Buffer | undefined, reference: RegExp): void {
   const references = String(part).match(reference) ?? [];
   assert.equal(new Set(references).size, references.length);
 }
 
-function limit(amount: number, most: number, excess: string): void {
-  if (amount > most) {
-    throw new TooLarge(excess);
-  }
+/** A workbook stores a text once however many cells hold it, so only now can text be measured. */
+function trimmed(grids: Grid[]): Grid[] {
+  let characters = 0;
+  const trim = (cell: Cell | null): Cell | null => {
+    if (typeof cell !== 'string') {
+      return cell;
+    }
+    limit('characters of text', (characters += cell.length));
+    return cell.trim() || null;
+  };
+  return grids.map(({ sheet, data }) => ({
+    sheet: sheet.trim(),
+    data: data.map(row => row.map(trim)),
+  }));
 }

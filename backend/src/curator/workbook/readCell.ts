@@ -1,8 +1,9 @@
-import { LIST_FIELDS, TARIFF_FIELDS, type Field } from '@mennyi/pricing';
+import { LIST_FIELDS, type Field } from '@mennyi/pricing';
+import { cite } from '../refusal';
 import { parseAmount } from './amounts';
 import { foldWords } from './headers';
 import { FAILED_FORMULA } from './sheetXml';
-import { cite, readText, splitEntries } from './text';
+import { readText, splitEntries } from './text';
 
 /** A cell that isn't empty. Text is trimmed. */
 export type Cell = string | number | boolean | Date;
@@ -48,7 +49,7 @@ export function readCell(cell: Cell, field: Field): Reading {
       return { value: splitEntries(typed) };
     case 'id':
     case 'text':
-      return { value: field === TARIFF_FIELDS.vehicleCategory ? typed : readText(typed) };
+      return { value: field.labelledBy ? typed : readText(typed) };
     case 'date':
       return unless(readDate(typed), 'a date such as 2027-01-31');
     case 'yesNo':

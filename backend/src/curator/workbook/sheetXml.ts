@@ -1,4 +1,4 @@
-import { counted } from '../refusal';
+import { limit } from './limits';
 
 // read-excel-file builds the whole rectangle from A1 to a sheet's last cell, and reads a failed
 // formula as an empty cell, which would quietly drop an optional price. So each sheet's XML is
@@ -7,48 +7,44 @@ import { counted } from '../refusal';
 /** A noncharacter, which no text of ours holds unescaped. */
 export const FAILED_FORMULA = '\ufdd0';
 
-export class TooLarge extends Error {}
+// Bounded, so that no pattern can take quadratic time.
+const ATTRIBUTES = '(?: [^<>]{0,300})?';
 
-export const MAX_ROWS = 100_000;
-const MAX_COLUMNS = 200;
-
-const EMPTY_CELL = /<(?:\w+:)?c(?: [^<>]*)?(?:\/>|><\/(?:\w+:)?c>)/g;
-const EMPTY_ROW = /<(?:\w+:)?row(?: [^<>]*)?(?:\/>|><\/(?:\w+:)?row>)/g;
-const ERROR_CELL =
-  /(<(?:\w+:)?c [^<>]*)\bt="e"([^<>]*>(?:<(?:\w+:)?f\b[^<]*(?:<\/(?:\w+:)?f>)?)?<(?:\w+:)?v>)[^<]*/g;
-const UNCOMPUTED_CELL = /<c (r="\w+")[^<>]*><f\b[^<]*(?:<\/f>)?(?:<v ?\/>|<v><\/v>)?<\/c>/g;
-const ADDRESS = /<(?:\w+:)?(?:c|row)\s[^<]*?\br\s*=\s*["']([A-Z]*)([^"']*)/g;
+const EMPTY_CELL = new RegExp(`<c${ATTRIBUTES}(?:/>|></c>)`, 'g');
+const EMPTY_ROW = new RegExp(`<row${ATTRIBUTES}(?:/>|></row>)`, 'g');
+/** A formula, or an error such as #REF!. Captures the attributes and the saved value. */
+const COMPUTED_CELL = new RegExp(
+  `<c(${ATTRIBUTES})>(?:<f\\b[^<]*(?:</f>)?|(?=<v>#))(?:<v ?/>|<v>([^<]*)</v>)?</c>`,
+  'g',
+);
+const ROW_OR_CELL = /<(?:[^\s<>:]+:)?(row|c)\b(?:[^<]*?\br\s*=\s*["']([A-Z]{0,9})([^"'<]*))?/g;
 
 /** The XML to read, and the number of cells that reading it will take. */
 export function prepareSheet(original: string): { xml: string; cells: number } {
+  // Formatting alone can reach the last row of a sheet, and is no reason to refuse it.
   const xml = original
-    // Formatting alone can reach the last row of a sheet, and is no reason to refuse it.
     .replace(EMPTY_CELL, '')
     .replace(EMPTY_ROW, '')
-    .replace(ERROR_CELL, `$1t="str"$2${FAILED_FORMULA}`)
-    .replace(UNCOMPUTED_CELL, (cell, address: string) =>
-      // A formula whose result is text may well give "".
-      cell.includes('t="str"') ? cell : `<c ${address} t="str"><v>${FAILED_FORMULA}</v></c>`,
-    );
+    .replace(COMPUTED_CELL, marked);
   let rows = 0;
   let columns = 0;
-  for (const [, letters = '', digits = ''] of xml.matchAll(ADDRESS)) {
-    rows = Math.max(rows, Number(digits));
+  for (const [, tag, letters = '', digits = ''] of xml.matchAll(ROW_OR_CELL)) {
+    rows = Math.max(tag === 'row' ? rows + 1 : rows, Number(digits));
     columns = Math.max(columns, columnNumber(letters));
-    if (!(rows <= MAX_ROWS && columns <= MAX_COLUMNS)) {
-      throw new TooLarge(
-        `a sheet reaches ${letters ? 'cell' : 'row'} ${(letters + digits).slice(0, 20)}, and can have at most ` +
-          `${counted(MAX_ROWS, 'row')} and ${counted(MAX_COLUMNS, 'column')}`,
-      );
-    }
+    limit('rows on a sheet', rows);
+    limit('columns on a sheet', columns);
   }
   return { xml, cells: rows * (columns + 1) };
 }
 
+function marked(cell: string, attributes: string, value: string | undefined): string {
+  // A formula whose result is text may well give "".
+  const failed = attributes.includes('t="e"') || (!value && !attributes.includes('t="str"'));
+  return failed
+    ? `<c${attributes.replace(/ t="\w+"/, '')} t="str"><v>${FAILED_FORMULA}</v></c>`
+    : cell;
+}
+
 function columnNumber(letters: string): number {
-  let number = 0;
-  for (let at = 0; at < letters.length; at++) {
-    number = number * 26 + letters.charCodeAt(at) - 64;
-  }
-  return number;
+  return [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
 }

@@ -1,10 +1,9 @@
 import { getCellAddress } from 'write-excel-file/utility';
-import type { Problem } from '../refusal';
+import { cite, MAX_PROBLEMS_SHOWN, type Problem } from '../refusal';
 import { foldWords, headerOf, headerReader } from './headers';
 import type { Column, Sheet } from './layout';
 import type { Grid } from './openWorkbook';
 import { readCell, type Cell } from './readCell';
-import { cite } from './text';
 
 /** One sheet as somebody saved it: finds its header, reads its cells and collects its faults. */
 export class Table {
@@ -21,7 +20,7 @@ export class Table {
     readonly sheet: Sheet,
     grids: Grid[],
   ) {
-    const grid = grids.find(one => foldWords(one.sheet ?? '') === foldWords(sheet.name));
+    const grid = grids.find(one => foldWords(one.sheet) === foldWords(sheet.name));
     this.data = grid?.data ?? [];
     this.columnNamed = headerReader(sheet.columns);
     const header = this.data.findIndex(
@@ -59,6 +58,9 @@ export class Table {
 
   /** A cell keeps only its first fault, and a missing column none: the others follow from that. */
   report(row: number, column: Column | undefined, message: string): void {
+    if (this.faults.size > MAX_PROBLEMS_SHOWN) {
+      return;
+    }
     const position = column && this.positions.get(column);
     if (column && position !== undefined) {
       this.reportAt(row, position, column.field.label.en, message);

@@ -29,8 +29,3 @@ export function isQuoted(typed: string): boolean {
 export function splitEntries(typed: string): string[] {
   return typed.match(ENTRY)?.map(entry => entry.trim()) ?? [];
 }
-
-/** For a message. */
-export function cite(text: string): string {
-  return `"${text.length > 60 ? `${text.slice(0, 60)}…` : text}"`;
-}

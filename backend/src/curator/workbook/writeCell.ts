@@ -1,10 +1,7 @@
-import { formatDuration, TARIFF_FIELDS, type Field } from '@mennyi/pricing';
+import { formatDuration, type Field } from '@mennyi/pricing';
 import type { CellObject } from 'write-excel-file/universal-single-thread';
 import { NO_ITEMS } from './sheets';
 import { writeText } from './text';
-
-/** Of a column, in characters. */
-export const MAX_WIDTH = 60;
 
 export function writeCell(value: unknown, field: Field): CellObject {
   if (value === undefined || value === null) {
@@ -16,9 +13,7 @@ export function writeCell(value: unknown, field: Field): CellObject {
       return text((value as string[]).join(', '));
     case 'id':
     case 'text':
-      return text(
-        field === TARIFF_FIELDS.vehicleCategory ? (value as string) : writeText(value as string),
-      );
+      return text(field.labelledBy ? (value as string) : writeText(value as string));
     case 'date':
       return text(value as string);
     case 'yesNo':
@@ -37,12 +32,5 @@ export function writeCell(value: unknown, field: Field): CellObject {
 
 /** The text format keeps "=1+1" and "500" as they are, also when the cell is edited. */
 function text(value: string): CellObject {
-  return {
-    value,
-    type: String,
-    format: '@',
-    align: 'left',
-    indent: 1,
-    wrap: value.length > MAX_WIDTH,
-  };
+  return { value, type: String, format: '@', align: 'left', indent: 1 };
 }

@@ -6,10 +6,10 @@ import writeXlsx, {
 } from 'write-excel-file/universal-single-thread';
 import { dropdowns } from './dropdowns';
 import { headerOf } from './headers';
-import { helpSheet } from './helpSheet';
+import { helpSheet, LINE_HEIGHT } from './helpSheet';
 import type { Column, Sheet } from './layout';
 import { rowsOf, type Values } from './rows';
-import { MAX_WIDTH, writeCell } from './writeCell';
+import { writeCell } from './writeCell';
 
 const HEADER = {
   fontWeight: 'bold',
@@ -26,6 +26,7 @@ const ID = { backgroundColor: '#F3F4F6', textColor: '#4B5563' };
 const NEW_GROUP = { topBorderStyle: 'thin', topBorderColor: '#7C8492' } as const;
 
 const MIN_WIDTH = 12;
+const MAX_WIDTH = 60;
 
 export async function writeWorkbook(list: DraftList): Promise<Buffer> {
   const sheets = [...rowsOf(list)].map(([sheet, rows]) => worksheet(sheet, rows));
@@ -47,7 +48,7 @@ function worksheet(
   });
   return {
     sheet: name,
-    data: [columns.map(headerCell), ...body],
+    data: [columns.map(headerCell), ...body.map(wrapped)],
     columns: columns.map((column, at) => ({
       width: widthOf(
         column,
@@ -62,6 +63,13 @@ function worksheet(
     },
     orientation: 'landscape',
   };
+}
+
+/** A row with a long note is made tall enough to show all of it. */
+function wrapped(row: CellObject[]): CellObject[] {
+  const lines = Math.ceil(Math.max(...row.map(cell => String(cell.value).length)) / MAX_WIDTH);
+  const tall = { wrap: true, alignVertical: 'top', height: lines * LINE_HEIGHT } as const;
+  return lines > 1 ? row.map(cell => ({ ...cell, ...tall })) : row;
 }
 
 function headerCell({ field, whenEmpty }: Column): CellObject {
