@@ -61,13 +61,14 @@ describe('other options', () => {
     return otherBillings(firstRow(listWith({ packages }), trip), trip).map(named);
   };
 
-  it('include a package that is half used, or that beats per-minute billing anyway', () => {
+  it('include a package that is half used, beats per-minute billing anyway, or is multi-day', () => {
     const week = hours(168, 90_000, { kind: 'multiday' });
     const packages = [hours(1, 3_000), hours(2, 7_000), hours(3, 8_000), hours(4, 5_000), week];
     expect(othersAmong(packages, 60)).toEqual([
       '4-hour package: 5000',
       'Per minute: 6000',
       '2-hour package: 7000',
+      '7-day package: 90000',
     ]);
   });
 

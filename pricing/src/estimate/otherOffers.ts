@@ -16,7 +16,7 @@ export function otherBillings(row: Row, trip: Trip): Offer[] {
   for (const pkg of tariff.packages) {
     const totalHuf = packageTotal(rental, pkg);
     const halfUsed = trip.durationMin * 2 >= pkg.durationMin;
-    if (halfUsed || (isOffered(perMinute) && totalHuf < perMinute.totalHuf)) {
+    if (pkg.repeats || halfUsed || (isOffered(perMinute) && totalHuf < perMinute.totalHuf)) {
       offers.push({ tariff, option: packageOption(rental, pkg), totalHuf });
     }
   }
