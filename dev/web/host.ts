@@ -16,6 +16,8 @@ export async function serveApp({
     ...viteConfig('development', { PRICE_SERVICE_URL: JSON.stringify(priceServiceUrl ?? '') }),
     server: { port, strictPort: true },
   });
-  await server.listen();
+  await server.listen().catch((error: Error) => {
+    throw new Error(`${error.message}. Set WEB_PORT to a free one.`);
+  });
   return { url: server.resolvedUrls?.local[0] ?? '', close: () => server.close() };
 }

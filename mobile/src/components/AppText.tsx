@@ -22,6 +22,7 @@ export function AppText({
   const isDisplay = variant === 'hero' || variant === 'title';
   return (
     <Text
+      aria-level={rest.role === 'heading' ? 1 : undefined}
       maxFontSizeMultiplier={isDisplay ? DISPLAY_SCALE_LIMIT : undefined}
       style={[styles.text, TYPE[variant], { color }, centred && styles.centred, style]}
       {...rest}

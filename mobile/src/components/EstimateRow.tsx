@@ -20,13 +20,6 @@ export interface EstimateText {
   available: boolean;
 }
 
-export function asSentence(estimate: EstimateText): string {
-  const { model, provider, before, total, difference, terms, badges } = estimate;
-  return [model, provider, before, total, difference?.text, terms, ...badges.map(one => one.text)]
-    .filter(Boolean)
-    .join(', ');
-}
-
 export function EstimateRow({ estimate }: { estimate: EstimateText }): ReactNode {
   const { provider, model, terms, before, total, difference, badges } = estimate;
   const tone = estimate.available ? 'text' : 'muted';

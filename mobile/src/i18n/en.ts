@@ -218,6 +218,7 @@ export const en = {
     delayAdds: 'A {{minutes}}-minute delay adds {{amount}}',
     delayAddsOnPackage:
       "A {{minutes}}-minute delay adds {{amount}}, as this package can't be swapped afterwards",
+    delayBuysAgain: 'A {{minutes}}-minute delay adds {{amount}}, as it starts another package',
     delayFree: 'A {{minutes}}-minute delay adds nothing',
     delaySaves: '{{minutes}} minutes more would save {{amount}}',
     delayOverCap: 'A {{minutes}}-minute delay would exceed the maximum rental length',

@@ -213,6 +213,7 @@ export const hu: typeof en = {
     delayAdds: '{{minutes}} perc késés {{amount}}-ba kerül',
     delayAddsOnPackage:
       '{{minutes}} perc késés {{amount}}-ba kerül, mert a csomag utólag nem cserélhető',
+    delayBuysAgain: '{{minutes}} perc késés {{amount}}-ba kerül, mert újabb csomag indul',
     delayFree: '{{minutes}} perc késés nem kerül semmibe',
     delaySaves: '{{minutes}} perccel tovább bérelve {{amount}}-tal olcsóbb lenne',
     delayOverCap: '{{minutes}} perc késéssel túllépnéd a leghosszabb bérlési időt',
@@ -326,8 +327,8 @@ export const hu: typeof en = {
     themes: { system: 'Rendszer', light: 'Világos', dark: 'Sötét' },
     language: 'Nyelv',
     languages: { system: 'Rendszer', en: 'English', hu: 'Magyar' },
-    sort: 'Rendezés',
-    sorts: { total: 'Ár szerint', provider: 'Szolgáltatónként' },
+    sort: 'Rendezés alapja',
+    sorts: { total: 'Ár', provider: 'Szolgáltató' },
     round: 'Végösszeg kerekítése',
     roundHint: 'Tíz forintra',
     about: 'Névjegy',

@@ -4,6 +4,7 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { useProfile } from '../../hooks/useEstimates';
 import { useLocale, type Locale } from '../../i18n';
+import { activationNeeded } from '../../i18n/phrases';
 import type { Priced } from './priced';
 
 /** More minutes than this are easier to grasp as hours. */
@@ -15,7 +16,8 @@ function delaySentence({ t, huf }: Locale, delay: PriceEdges['delay']): string {
     return t('advice.delayOverCap', values);
   }
   if (delay.extraHuf > 0) {
-    return t(delay.onSamePackage ? 'advice.delayAddsOnPackage' : 'advice.delayAdds', values);
+    const onPackage = delay.buysAgain ? 'advice.delayBuysAgain' : 'advice.delayAddsOnPackage';
+    return t(delay.onSamePackage ? onPackage : 'advice.delayAdds', values);
   }
   return t(delay.extraHuf === 0 ? 'advice.delayFree' : 'advice.delaySaves', values);
 }
@@ -56,7 +58,10 @@ export function Edges({ row, trip }: Priced): ReactNode {
           text={t('advice.sooner', {
             duration: locale.duration(sooner.minutes),
             amount: locale.huf(sooner.savingHuf),
-            billing: billingName(sooner.offer.option, locale.language),
+            billing: [
+              billingName(sooner.offer.option, locale.language),
+              ...activationNeeded(locale, sooner.offer),
+            ].join(' · '),
           })}
         />
       )}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Hint } from '../../components/AppText';
+import { Hint } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import { Touchable } from '../../components/Touchable';
+import { TextLink } from '../../components/TextLink';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useAttempt } from '../../hooks/useAttempt';
 import { useLocale } from '../../i18n';
@@ -22,18 +22,10 @@ export function PlanHint(): ReactNode {
   return (
     <>
       <View style={[layout.row, styles.hint]}>
-        <Touchable
-          aria-label={t('results.choosePlans')}
-          accessibilityHint={t('results.basicPlans')}
-          onPress={() => stack.navigate('Settings')}
-          style={[layout.grow, layout.touchRow]}>
-          <Hint style={layout.shrink}>
-            {`${t('results.basicPlans')} · `}
-            <AppText variant="small" style={styles.link}>
-              {t('results.choosePlans')}
-            </AppText>
-          </Hint>
-        </Touchable>
+        <View style={[layout.grow, layout.row, styles.words]}>
+          <Hint style={layout.shrink}>{`${t('results.basicPlans')}\u00a0·`}</Hint>
+          <TextLink label={t('results.choosePlans')} onPress={() => stack.navigate('Settings')} />
+        </View>
         <IconButton
           icon="close"
           label={t('results.dismiss')}
@@ -47,5 +39,5 @@ export function PlanHint(): ReactNode {
 
 const styles = StyleSheet.create({
   hint: { gap: 0, marginRight: -SPACE.m, marginVertical: -SPACE.s },
-  link: { textDecorationLine: 'underline' },
+  words: { gap: SPACE.xs },
 });

@@ -1,6 +1,6 @@
 import type { Row } from '@mennyi/pricing';
 import { memo, type ReactNode } from 'react';
-import { asSentence, EstimateRow } from '../../components/EstimateRow';
+import { EstimateRow } from '../../components/EstimateRow';
 import { HeroCard } from '../../components/HeroCard';
 import { Touchable } from '../../components/Touchable';
 import { useShownTotal } from '../../hooks/useShownTotal';
@@ -28,9 +28,7 @@ export const ResultRow = memo(({ row, results }: Props): ReactNode => {
     locale.t(isNarrowed(results.filter) ? 'results.cheapestShown' : 'results.cheapest');
 
   return (
-    <Touchable
-      aria-label={(title ? `${title}: ` : '') + asSentence(estimate)}
-      onPress={() => stack.navigate('Detail', { trip, vehicleId: row.vehicle.id })}>
+    <Touchable onPress={() => stack.navigate('Detail', { trip, vehicleId: row.vehicle.id })}>
       {title ? <HeroCard title={title} estimate={estimate} /> : <EstimateRow estimate={estimate} />}
     </Touchable>
   );
