@@ -3,6 +3,7 @@ import budapest from './budapest.json';
 
 export * from './builders';
 export * from './hardestList';
+export * from './dearerList';
 export * from './scaledList';
 
 /** Three Budapest providers. The figures are not current tariffs: see README.md. */

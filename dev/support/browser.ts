@@ -36,6 +36,8 @@ export async function newPhonePage(
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // The price server is on this machine.
+    permissions: ['local-network-access'],
     locale: 'en-GB',
     timezoneId: 'Europe/Budapest',
     ...options,
