@@ -7,7 +7,7 @@ import { LastTripContext } from './LastTripContext';
 import { PreferencesContext } from './PreferencesContext';
 import { PricesContext } from './PricesContext';
 import { ServicesContext } from './ServicesContext';
-import { useSelfCheck } from './useSelfCheck';
+import { useBackgroundWork } from './useBackgroundWork';
 
 // Otherwise zod compiles its validators on the phone, with `new Function`.
 z.config({ jitless: true });
@@ -23,7 +23,7 @@ export function AppProviders(props: Props): ReactElement {
   const [services] = useState(props.services);
   const [stores] = useState(() => createStores(services));
   useEffect(() => void openStores(stores), [stores]);
-  useSelfCheck(stores);
+  useBackgroundWork(stores);
 
   return (
     <ServicesContext value={services}>

@@ -1,5 +1,6 @@
-import { prepareList, type PreparedList, type PriceList } from '@mennyi/pricing';
+import type { PreparedList, PriceList } from '@mennyi/pricing';
 import { createContext, useMemo } from 'react';
+import { preparedOnce } from '../lib/preparedOnce';
 import type { PricesActions, PricesState } from '../storage/pricesStore';
 import type { PriceStores } from '../storage/stores';
 import type { UpdatesActions, UpdatesState } from '../storage/updatesStore';
@@ -12,8 +13,6 @@ interface Updates extends UpdatesState, UpdatesActions {
 }
 
 export const PricesContext = createContext<PriceStores | null>(null);
-
-const preparedLists = new WeakMap<PriceList, PreparedList>();
 
 export function usePrices(): PricesState & PricesActions {
   return useStore(useProvided(PricesContext).prices);
@@ -28,12 +27,8 @@ export function usePriceList(): PriceList {
   return list;
 }
 
-/** The active list, prepared by the first screen that asks and shared by all. */
 export function usePreparedList(): PreparedList {
-  const list = usePriceList();
-  const prepared = preparedLists.get(list) ?? prepareList(list);
-  preparedLists.set(list, prepared);
-  return prepared;
+  return preparedOnce(usePriceList());
 }
 
 export function useUpdates(): Updates {

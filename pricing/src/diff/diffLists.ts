@@ -3,7 +3,7 @@ import { TARIFF_FIELDS } from '../fields/tables';
 import type { Words } from '../numbers/language';
 import type { DraftList } from '../schema/priceList';
 import { outlineList, type Outline } from './outline';
-import { readingsOf, type Reading } from './readings';
+import { readingsOf, unlikeFields, type Reading } from './readings';
 
 export interface Change {
   /** Null for what belongs to the whole list, such as the taxi fare. */
@@ -44,8 +44,9 @@ function compare(diff: Diff, before: Outline, after: Outline, parent: Place): vo
     return;
   }
   const place = enter(parent, after);
-  const olds = readingsOf(diff.old, before.item, before.fields);
-  readingsOf(diff.new, after.item, after.fields).forEach((reading, at) => {
+  const fields = unlikeFields(before.item, after.item, after.fields);
+  const olds = readingsOf(diff.old, before.item, fields);
+  readingsOf(diff.new, after.item, fields).forEach((reading, at) => {
     if (olds[at]?.value !== reading.value) {
       record(diff, place, reading, { old: olds[at], new: reading });
     }
@@ -87,7 +88,9 @@ function record(
   sides: { old?: Reading; new?: Reading },
 ): void {
   diff.changes.push({
-    ...place,
+    providerId: place.providerId,
+    providerName: place.providerName,
+    subject: place.subject,
     path: place.path + key,
     field,
     old: sides.old?.value ?? null,

@@ -35,6 +35,17 @@ export function readingsOf(
   });
 }
 
+/** The fields worth reading: those that two items don't hold the very same value in. */
+export function unlikeFields(a: object, b: object, fields: FieldTable): FieldTable {
+  const unlike: FieldTable = {};
+  for (const name of Object.keys(fields) as (keyof object)[]) {
+    if (a[name] !== b[name]) {
+      unlike[name] = fields[name]!;
+    }
+  }
+  return unlike;
+}
+
 function read(list: DraftList, key: string, field: Field, stored: Stored): Reading {
   if (stored === undefined || stored === null) {
     return { key, field, value: null };

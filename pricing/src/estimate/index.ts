@@ -6,4 +6,5 @@ export { prepareList } from './prepare';
 export type { PreparedList, PreparedPlan, PreparedProvider, Vehicle } from './prepared';
 export { BASIC_PROFILE, enabledProviders, planAccess, unmetFlags, type Profile } from './profile';
 export { cheapestRow, inCategories, priceVehicle, rankTrip, type Row } from './rank';
-export { billingName, packageName } from './billingName';
+export { billingName } from './billingName';
+export { lineName } from './lineName';

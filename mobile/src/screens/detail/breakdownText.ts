@@ -1,4 +1,4 @@
-import { packageName, type Line, type LineKey } from '@mennyi/pricing';
+import { lineName, type Line, type LineKey } from '@mennyi/pricing';
 import type { Locale } from '../../i18n';
 
 export interface LineText {
@@ -24,9 +24,9 @@ export function breakdownText(lines: Line[], showKmLine: boolean, locale: Locale
 }
 
 function lineText(line: Line, locale: Locale): LineText {
-  const { key, huf, quantity = 0, lastsMin = 0 } = line;
+  const { key, huf, quantity = 0 } = line;
   return {
-    label: key === 'package' ? packageName(lastsMin)[locale.language] : locale.t(`lines.${key}`),
+    label: lineName(line, locale.language),
     arithmetic: arithmeticOf(line, locale),
     amount: key === 'includedKm' ? locale.km(quantity) : locale.huf(huf),
     isCredit: huf < 0,

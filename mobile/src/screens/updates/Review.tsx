@@ -1,4 +1,4 @@
-import { diffLists, groupChanges, prepareList, type PriceList } from '@mennyi/pricing';
+import { diffLists, groupChanges, type PriceList } from '@mennyi/pricing';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { ActionRow } from '../../components/ActionRow';
@@ -8,6 +8,7 @@ import { Section } from '../../components/Section';
 import { useJourneys } from '../../context/JourneysContext';
 import { usePriceList } from '../../context/PricesContext';
 import { useLocale } from '../../i18n';
+import { preparedOnce } from '../../lib/preparedOnce';
 import { toggled } from '../../lib/toggled';
 import { layout } from '../../theme';
 import { ChangeRow } from './ChangeRow';
@@ -21,7 +22,6 @@ export function Review({ pending }: { pending: PriceList }): ReactNode {
   const active = usePriceList();
   const { journeys } = useJourneys();
   const [folded, setFolded] = useState<string[]>([]);
-  const next = useMemo(() => prepareList(pending), [pending]);
   const groups = useMemo(
     () => groupChanges(diffLists(active, pending), language),
     [active, pending, language],
@@ -33,7 +33,7 @@ export function Review({ pending }: { pending: PriceList }): ReactNode {
       case 'journeysHeading':
         return <Section title={t('updates.myJourneys')} />;
       case 'journey':
-        return <JourneyImpact journey={item.journey} next={next} />;
+        return <JourneyImpact journey={item.journey} next={preparedOnce(pending)} />;
       case 'changesHeading':
         return (
           <Section title={t('updates.pending', { version: pending.version })}>
