@@ -1,30 +1,14 @@
 import {
-  BASIC_PROFILE,
-  cheapestRow,
   describeChange,
   diffLists,
-  formatHuf,
-  formatSignedHuf,
   groupChanges,
-  prepareList,
-  rankTrip,
-  simpleTrip,
   type Change,
   type DraftList,
   type PriceList,
 } from '@mennyi/pricing';
-import { describeTrip } from '../quoting/quoteTable';
 import { counted } from '../refusal';
-import { table } from '../terminal';
 import { staleCautions, zoneCautions } from './cautions';
-
-const TYPICAL_TRIPS = [
-  simpleTrip(15, 5),
-  simpleTrip(60, 15),
-  simpleTrip(240, 40),
-  simpleTrip(1440, 150),
-  simpleTrip(2880, 300),
-];
+import { typicalTrips } from './typicalTrips';
 
 export function summaryOf({ providers, sample }: DraftList): string {
   const plans = providers.flatMap(provider => provider.plans);
@@ -57,22 +41,4 @@ export function reviewOf(before: DraftList | null, after: DraftList): string {
 function lineOf(change: Change): string {
   const { subject, text, effect } = describeChange(change, 'en');
   return `  ${effect.padEnd(8)} ${subject && `${subject}: `}${text}`;
-}
-
-function typicalTrips(before: DraftList | null, after: DraftList): string {
-  const lists = [before && prepareList(before), prepareList(after)];
-  const rows = TYPICAL_TRIPS.map(trip => {
-    const [old, next] = lists.map(list => list && cheapestRow(rankTrip(list, trip, BASIC_PROFILE)));
-    return [
-      describeTrip(trip),
-      ...[old, next].map(row => (row ? formatHuf(row.totalHuf, 'en') : 'none')),
-      old && next ? formatSignedHuf(next.totalHuf - old.totalHuf, 'en') : '',
-      next ? `${next.vehicle.provider.source.name} · ${next.vehicle.model}` : '',
-    ];
-  });
-  const grid = table(
-    { Trip: 'left', Before: 'right', After: 'right', Change: 'right', 'Cheapest after': 'left' },
-    rows,
-  );
-  return `The cheapest total of typical trips, with the plans that everyone has:\n${grid}`;
 }

@@ -4,6 +4,7 @@ import {
   breakdownOf,
   conditionsOf,
   formatDuration,
+  lineName,
   type Condition,
   type LineKey,
   type Row,
@@ -24,22 +25,6 @@ export interface Estimate {
   available: boolean;
 }
 
-const LINE_LABELS: Record<LineKey, string> = {
-  startFee: 'Start fee',
-  package: 'Package',
-  time: 'Time',
-  overtime: 'Overtime',
-  parked: 'Parked time',
-  distance: 'Distance',
-  includedKm: 'Included km',
-  airport: 'Airport fee',
-  zone: 'Zone fee',
-  vignette: 'Vignette',
-  charging: 'Charging credit',
-  discount: 'Discount',
-  minimum: 'Minimum-charge top-up',
-};
-
 const ACTIVATION_NOTES = {
   automatic: [],
   pickAtStart: ['Pick at start'],
@@ -51,10 +36,10 @@ export function estimateOf(row: Row, trip: Trip): Estimate {
   return {
     tariffId: tariff.id,
     billing: plainSpaces(billingName(row.option, 'en')),
-    components: breakdownOf(row, trip).map(({ key, huf }) => ({
-      key,
-      label: LINE_LABELS[key],
-      huf,
+    components: breakdownOf(row, trip).map(line => ({
+      key: line.key,
+      label: plainSpaces(lineName(line, 'en')),
+      huf: line.huf,
     })),
     totalHuf: row.totalHuf,
     cheaperAltId: row.alternative?.tariff.source.id ?? null,

@@ -1,105 +1,69 @@
-import { PLAN_FIELDS } from '@mennyi/pricing';
+import { readEntry, type Entry } from './entry';
 import { fillIds } from './ids';
-import type { Item, Link, Sheet } from './layout';
-import { follow, nameIn, type Entry } from './links';
+import type { Item, ItemSheet, Link, Sheet } from './layout';
+import { follow } from './links';
 import { GENERAL, ITEM_SHEETS, NO_ITEMS } from './sheets';
 import type { Table } from './table';
 
-/** A list as the sheets give it, not yet checked, and the row that each part of it came from. */
-export interface Assembly {
-  root: Entry;
-  /** For each list or map, the rows of its items by index or key. */
-  origins: Map<unknown, Map<unknown, Entry>>;
-}
+type Finder = (row: number) => Entry | undefined;
 
-export function assemble(tableOf: (sheet: Sheet) => Table): Assembly {
+/** The row of General, whose item is the whole list as the sheets give it, not yet checked. */
+export function assemble(tableOf: (sheet: Sheet) => Table): Entry {
   const general = tableOf(GENERAL);
   const [first = 1, ...surplus] = general.rows;
-  surplus.forEach(row =>
-    general.report(row, undefined, 'This sheet takes one row. Remove this one.'),
-  );
-  const root: Entry = { table: general, row: first, item: readItem(general, first), names: [] };
-  const origins: Assembly['origins'] = new Map();
-  const entriesOf = new Map([[GENERAL, [root]]]);
+  surplus.forEach(row => general.faults.onRow(row, 'This sheet takes one row. Remove this one.'));
+  const root = readEntry(general, first);
+  const entriesOf = new Map<Sheet, Entry[]>();
+
+  function finder(table: Table, link: Link): Finder {
+    const find = follow(table, link, entriesOf.get(link.target) ?? []);
+    return row => {
+      const found = find(row);
+      if (typeof found !== 'string') {
+        return found;
+      }
+      if (table.whole && tableOf(link.target).whole) {
+        table.report(row, link.names.at(-1), found);
+      }
+    };
+  }
 
   for (const sheet of ITEM_SHEETS) {
     const table = tableOf(sheet);
-    const finder = (link: Link): ((row: number) => Entry | undefined) => {
-      const find = follow(table, link, entriesOf.get(link.target) ?? []);
-      return row => {
-        const found = find(row);
-        if (typeof found !== 'string') {
-          return found;
-        }
-        if (table.whole && tableOf(link.target).whole) {
-          table.report(row, link.names.at(-1), found);
-        }
-      };
-    };
-    const parentOf = sheet.parent ? finder(sheet.parent) : () => root;
-    const keyOf = sheet.keyedBy && finder(sheet.keyedBy);
-    const entries: Entry[] = [];
-
-    for (const row of table.rows) {
-      const parent = parentOf(row);
-      const items = parent && (parent.item[sheet.home.key] ??= keyOf ? {} : []);
-      if (sheet.home.optional && saysNoItems(table, row)) {
-        continue;
-      }
-      const entry = readEntry(table, row, parent);
-      entries.push(entry);
-      const key = keyOf ? keyOf(row)?.item.id : (items as Item[] | undefined)?.length;
-      const rows = origins.get(items) ?? new Map<unknown, Entry>();
-      if (rows.has(key)) {
-        table.report(
-          row,
-          undefined,
-          `This repeats row ${(rows.get(key)?.row ?? 0) + 1}. Remove one.`,
-        );
-      } else if (items && key !== undefined) {
-        (items as Item)[key as string] = keyOf ? entry.item.value : entry.item;
-        origins.set(items, rows.set(key, entry));
-      }
-    }
+    const parentOf = sheet.parent ? finder(table, sheet.parent) : () => root;
+    const keyOf = sheet.keyedBy && finder(table, sheet.keyedBy);
+    const entries = nestRows(sheet, table, parentOf, keyOf);
     if (sheet.id) {
       fillIds(sheet, entries);
     }
     entriesOf.set(sheet, entries);
   }
-  return { root, origins };
+  return root;
+}
+
+/** Puts each row into its parent's list or, given `keyOf`, into its parent's map. */
+function nestRows({ home }: ItemSheet, table: Table, parentOf: Finder, keyOf?: Finder): Entry[] {
+  return table.rows.flatMap(row => {
+    const parent = parentOf(row);
+    const items = parent && ((parent.item[home.key] ??= keyOf ? {} : []) as Item);
+    if (home.optional && saysNoItems(table, row)) {
+      return [];
+    }
+    const entry = readEntry(table, row, parent);
+    const key = (keyOf ? keyOf(row)?.item.id : items?.length) as string | number | undefined;
+    const earlier = parent?.children?.get(`${home.key}.${key}`);
+    if (earlier) {
+      table.faults.onRow(row, `This repeats row ${earlier.row + 1}. Remove one.`);
+    } else if (items && key !== undefined) {
+      items[key] = keyOf ? entry.item.value : entry.item;
+      (parent.children ??= new Map()).set(`${home.key}.${key}`, entry);
+    }
+    return entry;
+  });
 }
 
 function saysNoItems(table: Table, row: number): boolean {
   return table.sheet.values.every(
     (column, at) => table.cell(row, column) === (at === 0 ? NO_ITEMS : null),
   );
-}
-
-function readEntry(table: Table, row: number, parent: Entry | undefined): Entry {
-  const { parent: link, title, fields } = table.sheet;
-  const item = readItem(table, row);
-  if (fields === PLAN_FIELDS) {
-    item.providerId = parent?.item.id;
-  }
-  // A row whose parent wasn't found keeps the names typed, so that its own rows still find it.
-  const above = parent?.names ?? link?.names.map(column => nameIn(table, row, column)) ?? [];
-  return { table, row, item, parent, names: title ? [...above, nameIn(table, row, title)] : above };
-}
-
-function readItem(table: Table, row: number): Item {
-  const item: Item = {};
-  for (const column of table.sheet.values) {
-    const { field, key, group, whenEmpty } = column;
-    const empty = field.unit === 'flags' ? [] : whenEmpty === 'null' ? null : undefined;
-    const value = table.value(row, column) ?? empty;
-    if (value !== undefined) {
-      (group ? ((item[group] ??= {}) as Item) : item)[key] = value;
-    }
-  }
-  for (const { home } of ITEM_SHEETS) {
-    if (home.sheet === table.sheet && !home.optional) {
-      item[home.key] = [];
-    }
-  }
-  return item;
 }

@@ -1,7 +1,7 @@
 import { MAX_PACKAGES } from '@mennyi/pricing';
 import { createHash } from 'node:crypto';
+import type { Entry } from './entry';
 import type { Sheet } from './layout';
-import type { Entry } from './links';
 import { PACKAGES, ZONES } from './sheets';
 
 /**

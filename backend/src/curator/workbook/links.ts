@@ -1,17 +1,7 @@
-import { foldName } from '@mennyi/pricing';
 import { cite } from '../refusal';
-import type { Column, Item, Link } from './layout';
+import { nameIn, type Entry } from './entry';
+import type { Link } from './layout';
 import type { Table } from './table';
-
-/** A row that has been read. */
-export interface Entry {
-  table: Table;
-  row: number;
-  item: Item;
-  /** Its folded name after those of its provider and plan. */
-  names: string[];
-  parent?: Entry;
-}
 
 /**
  * What each row of a table points at. Names decide, because they are what people see and retype in
@@ -60,8 +50,4 @@ export function follow(
         : `${sheet} has no row for ${typed}. Spell the names as they are there, or add that row.`)
     );
   };
-}
-
-export function nameIn(table: Table, row: number, column: Column): string {
-  return foldName((table.value(row, column) as string | undefined) ?? '');
 }

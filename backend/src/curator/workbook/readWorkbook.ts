@@ -1,6 +1,7 @@
 import { checkDraft, type DraftList, type Fault } from '@mennyi/pricing';
 import { refusal } from '../refusal';
-import { assemble, type Assembly } from './assemble';
+import { assemble } from './assemble';
+import type { Entry } from './entry';
 import type { Sheet } from './layout';
 import { openWorkbook } from './openWorkbook';
 import { GENERAL, ITEM_SHEETS, TAB_ORDER } from './sheets';
@@ -12,15 +13,15 @@ export async function readWorkbook(file: string, bytes: Buffer): Promise<DraftLi
   const grids = await openWorkbook(file, bytes);
   const tables = new Map(TAB_ORDER.map(sheet => [sheet, new Table(sheet, grids)]));
   const tableOf = (sheet: Sheet): Table => tables.get(sheet) as Table;
-  const assembly = assemble(tableOf);
-  const list = assembly.root.item as DraftList;
+  const root = assemble(tableOf);
+  const list = root.item as DraftList;
   readKeys(list);
 
   const checked = checkDraft(list);
   for (const fault of checked.ok ? [] : checked.faults) {
-    reportInItsCell(fault, assembly, tableOf);
+    reportInItsCell(fault, root, tableOf);
   }
-  const problems = [...tables.values()].flatMap(table => table.problems());
+  const problems = [...tables.values()].flatMap(table => table.faults.fromTopToBottom());
   if (!checked.ok || problems.length > 0) {
     throw refusal(file, problems);
   }
@@ -29,18 +30,17 @@ export async function readWorkbook(file: string, bytes: Buffer): Promise<DraftLi
 
 function reportInItsCell(
   { path, message }: Fault,
-  { root, origins }: Assembly,
+  { table, row, children }: Entry,
   tableOf: (sheet: Sheet) => Table,
 ): void {
   const [key = '', inner, ...rest] = path;
-  const child = origins.get(root.item[key])?.get(inner);
+  const child = children?.get(`${key}.${inner}`);
   if (child) {
-    return reportInItsCell({ path: rest, message }, { root: child, origins }, tableOf);
+    return reportInItsCell({ path: rest, message }, child, tableOf);
   }
-  const { table, row } = root;
   const wholeSheet = ITEM_SHEETS.find(({ home }) => home.sheet === GENERAL && home.key === key);
   if (table.sheet === GENERAL && wholeSheet) {
-    return tableOf(wholeSheet).reportSheet(message);
+    return tableOf(wholeSheet).faults.onSheet(message);
   }
   const column = table.sheet.values.find(one =>
     one.group ? one.group === key && one.key === inner : one.key === (key || 'value'),
