@@ -25,6 +25,7 @@ export function counted(count: number, noun: string): string {
   return `${formatNumber(count, 'en')} ${noun}${count === 1 ? '' : 's'}`;
 }
 
+/** Quotes what somebody typed, briefly and on one line. */
 export function cite(text: string): string {
-  return `"${text.length > 60 ? `${text.slice(0, 60)}…` : text}"`;
+  return `"${text.slice(0, 60).replaceAll('\n', ' ')}${text.length > 60 ? '…' : ''}"`;
 }

@@ -90,6 +90,13 @@ export function withXml(bytes: Buffer, part: string, edit: (xml: string) => stri
   return Buffer.from(zipSync(parts, { level: 1 }));
 }
 
+/** Merges a range of cells on Tariffs. */
+export function withMerged(bytes: Buffer, range: string): Buffer {
+  return withXml(bytes, TARIFFS_XML, xml =>
+    xml.replace('</sheetData>', `$&<mergeCells><mergeCell ref="${range}"/></mergeCells>`),
+  );
+}
+
 function found<Thing>(thing: Thing | undefined, name: string): Thing {
   if (thing === undefined) {
     throw new Error(`The workbook has no ${name}`);

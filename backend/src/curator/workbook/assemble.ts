@@ -1,11 +1,9 @@
 import { readEntry, type Entry } from './entry';
-import { fillIds } from './ids';
+import { fillIds, markSharedIds } from './ids';
 import type { Item, ItemSheet, Link, Sheet } from './layout';
-import { follow } from './links';
+import { follow, type Finder } from './links';
 import { GENERAL, ITEM_SHEETS, NO_ITEMS } from './sheets';
 import type { Table } from './table';
-
-type Finder = (row: number) => Entry | undefined;
 
 /** The row of General, whose item is the whole list as the sheets give it, not yet checked. */
 export function assemble(tableOf: (sheet: Sheet) => Table): Entry {
@@ -15,8 +13,8 @@ export function assemble(tableOf: (sheet: Sheet) => Table): Entry {
   const root = readEntry(general, first);
   const entriesOf = new Map<Sheet, Entry[]>();
 
-  function finder(table: Table, link: Link): Finder {
-    const find = follow(table, link, entriesOf.get(link.target) ?? []);
+  function finder(table: Table, link: Link, ownerOf?: Finder): Finder {
+    const find = follow(table, link, entriesOf.get(link.target) ?? [], ownerOf);
     return row => {
       const found = find(row);
       if (typeof found !== 'string') {
@@ -31,10 +29,11 @@ export function assemble(tableOf: (sheet: Sheet) => Table): Entry {
   for (const sheet of ITEM_SHEETS) {
     const table = tableOf(sheet);
     const parentOf = sheet.parent ? finder(table, sheet.parent) : () => root;
-    const keyOf = sheet.keyedBy && finder(table, sheet.keyedBy);
+    const keyOf = sheet.keyedBy && finder(table, sheet.keyedBy, row => parentOf(row)?.parent);
     const entries = nestRows(sheet, table, parentOf, keyOf);
     if (sheet.id) {
       fillIds(sheet, entries);
+      markSharedIds(sheet, entries);
     }
     entriesOf.set(sheet, entries);
   }

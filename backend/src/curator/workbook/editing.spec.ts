@@ -93,10 +93,31 @@ describe('editing a workbook', () => {
     ]);
   });
 
-  it('says what to do with the id of a copied tariff', async () => {
-    expect(await book.add('Tariffs', { Vehicle: 'Mini' }, {}).faults()).toEqual([
-      expect.stringMatching(/row 5, column "Tariff id".* already in use.* empty this cell/),
+  it('names both rows when a copy keeps its id, since the copy may be the upper one', async () => {
+    book.add('Tariffs', {}, {}).set('Tariffs', {}, { Vehicle: 'Mini' });
+    book.add('Packages', { 'Package length': '2 days' }, {});
+    expect(await book.faults()).toEqual([
+      expect.stringMatching(
+        /row 5, column "Tariff id".* Row 2 has the same id\. Empty it in whichever/,
+      ),
+      expect.stringMatching(/row 3, column "Package id".* Row 2 has the same id/),
     ]);
+  });
+
+  it("does not hand a renamed vehicle's packages to the one that has its old name", async () => {
+    addCar('City car').set('Tariffs', {}, { Vehicle: 'Old city car' });
+    expect(await book.faults()).toEqual([
+      expect.stringMatching(/"Packages", row 2.* names in row 5, but this "Tariff id" in row 2/),
+    ]);
+    const list = await book.set('Packages', {}, { 'Tariff id': null }).read();
+    expect(tariffOf(list, 'City car')?.packages).toEqual([aPackage()]);
+  });
+
+  it("does not leave a copied package with the old vehicle after its plan's rename", async () => {
+    addCar('Mini').add('Packages', { Vehicle: 'Mini', 'Package id': null }, {});
+    expect(await book.set('Plans', {}, { Plan: 'Free' }).faults()).toContainEqual(
+      expect.stringMatching(/cell C3.* no row for "Alpha", "Basic", "Mini"/),
+    );
   });
 
   it('renames a provider, a plan, a zone and a vehicle in one cell each', async () => {
@@ -107,6 +128,18 @@ describe('editing a workbook', () => {
       .set('Tariffs', {}, { Vehicle: 'Town car' });
     const changes = diffLists(smallList, await book.read());
     expect(changes.map(change => change.new)).toEqual(['Omega', 'Érd centre', 'Free', 'Town car']);
+  });
+
+  it('renames a zone at one of two providers that share it', async () => {
+    const beta = { Provider: 'Beta', 'Provider id': null };
+    book.add('Providers', beta, {}).add('Zones', beta, {});
+    book.add('Plans', { ...beta, 'Plan id': null }, { Plan: 'Plus' });
+    book.add('Plan zone fees', { Provider: 'Beta', 'Plan id': null, 'Zone fee': 1 }, {});
+    const { providers } = await book.set('Zones', {}, { Zone: 'Érd centre' }).read();
+    expect(providers.map(({ plans }) => plans.at(-1)?.zoneFeesHuf)).toEqual([
+      { erd: 450 },
+      { erd: 1 },
+    ]);
   });
 
   it('names the packages that a removed vehicle leaves behind', async () => {

@@ -11,6 +11,8 @@ export interface Entry {
   /** Its folded name after those of its provider and plan. */
   names: string[];
   parent?: Entry;
+  /** A copy of this row, or its original: the workbook cannot tell which. */
+  sharesIdWith?: Entry;
   /** The rows that its lists and maps came from, by their path, such as "packages.0". */
   children?: Map<string, Entry>;
 }

@@ -1,4 +1,4 @@
-import { Book, TARIFFS_XML, withXml, type Cells } from '../../../test/curator/book';
+import { Book, TARIFFS_XML, withMerged, withXml, type Cells } from '../../../test/curator/book';
 import { smallList } from '../../../test/curator/smallList';
 import { readWorkbook } from './readWorkbook';
 import { writeWorkbook } from './writeWorkbook';
@@ -34,6 +34,7 @@ describe("a workbook's faults", () => {
     ['Tariffs', { 'Per parked minute': '-' }, /H2.* Type a number/],
     ['Tariffs', { 'Per parked minute': new Date('2027-03-05') }, /H2.* took this for a date/],
     ['Tariffs', { 'Maximum rental length': '2 weeks' }, /M2.* Type a number/],
+    ['Tariffs', { 'Per km': '80\nor so' }, /I2.* "80 or so" cannot be read/],
     ['Tariffs', { Category: null }, /D2.* missing/],
     ['Tariffs', { 'Invented figures': 'yes' }, /"Invented figures".* only a sample/],
     ['Packages', { 'Package price': '40 EUR' }, /F2.* in HUF/],
@@ -86,6 +87,19 @@ describe("a workbook's faults", () => {
     book.add('Plan zone fees', { 'Zone fee': 1 }, {}).add('General', {}, {});
     await expectFaults(/row 3: This repeats row 2/, /"General", row 3: .* one row/);
   });
+
+  it.each([
+    ['H2:H3', 'H2'],
+    ['G3:H3', 'G3'],
+  ])(
+    'a price merged over %s is not taken for one price and an empty cell',
+    async (range, first) => {
+      const bytes = withMerged(await writeWorkbook(smallList), range);
+      await expect(readWorkbook('prices.xlsx', bytes)).rejects.toThrow(
+        `${first}): This cell is merged`,
+      );
+    },
+  );
 
   it.each([
     '<c r="H2" t="e"><f>1/0</f><v>#DIV/0!</v></c>',

@@ -27,6 +27,26 @@ export function fillIds(sheet: Sheet, entries: Entry[]): void {
   }
 }
 
+export function markSharedIds(sheet: Sheet, entries: Entry[]): void {
+  const holders = new Map<string, Entry>();
+  const uniqueInParentOnly = sheet === ZONES || sheet === PACKAGES;
+  for (const entry of entries) {
+    const id = idAt(uniqueInParentOnly ? entry.parent : undefined, entry.item.id);
+    const holder = holders.get(id);
+    if (holder) {
+      entry.sharesIdWith = holder;
+      holder.sharesIdWith = entry;
+    } else {
+      holders.set(id, entry);
+    }
+  }
+}
+
+/** A key for an id that is unique only under its owner or, without one, in the whole list. */
+export function idAt(owner: Entry | undefined, id: unknown): string {
+  return JSON.stringify([owner?.row, id]);
+}
+
 function nameOf({ names }: Entry): string {
   return names.at(-1) ?? '';
 }

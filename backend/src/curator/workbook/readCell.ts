@@ -2,7 +2,7 @@ import { LIST_FIELDS, type Field } from '@mennyi/pricing';
 import { cite } from '../refusal';
 import { parseAmount } from './amounts';
 import { foldWords } from './headers';
-import { FAILED_FORMULA } from './sheetXml';
+import { FAILED_FORMULA, MERGED } from './sheetXml';
 import { readText, splitEntries } from './text';
 
 /** A cell that isn't empty. Text is trimmed. */
@@ -25,6 +25,9 @@ export function readCell(cell: Cell, field: Field): Reading {
     return {
       fault: 'The formula gives an error, or has no saved value. Correct it, or type the value.',
     };
+  }
+  if (cell === MERGED) {
+    return { fault: 'This cell is merged with others. Unmerge them, and fill in each.' };
   }
   if (cell instanceof Date) {
     return field.unit === 'date' && !Number.isNaN(cell.getTime())

@@ -30,7 +30,7 @@ export async function readWorkbook(file: string, bytes: Buffer): Promise<DraftLi
 
 function reportInItsCell(
   { path, message }: Fault,
-  { table, row, children }: Entry,
+  { table, row, children, sharesIdWith }: Entry,
   tableOf: (sheet: Sheet) => Table,
 ): void {
   const [key = '', inner, ...rest] = path;
@@ -45,6 +45,9 @@ function reportInItsCell(
   const column = table.sheet.values.find(one =>
     one.group ? one.group === key && one.key === inner : one.key === (key || 'value'),
   );
-  const ifCopied = ' If this row is a copy, just empty this cell.';
-  table.report(row, column, message + (column && column === table.sheet.id ? ifCopied : ''));
+  if (sharesIdWith && column === table.sheet.id) {
+    const remedy = 'Empty it in whichever of the two is the new row, and keep it in the other.';
+    return table.report(row, column, `Row ${sharesIdWith.row + 1} has the same id. ${remedy}`);
+  }
+  table.report(row, column, message);
 }

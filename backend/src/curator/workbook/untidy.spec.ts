@@ -1,4 +1,4 @@
-import { Book, TARIFFS_XML, withXml, type Cells } from '../../../test/curator/book';
+import { Book, TARIFFS_XML, withMerged, withXml, type Cells } from '../../../test/curator/book';
 import { smallList } from '../../../test/curator/smallList';
 import type { Grid } from './openWorkbook';
 import { readWorkbook } from './readWorkbook';
@@ -75,6 +75,13 @@ describe('a workbook as people save it gives the clean result', () => {
       ],
     });
     expect(await book.read()).toEqual(smallList);
+  });
+
+  it('a title in merged cells', async () => {
+    const book = await Book.of(smallList);
+    book.rows('Tariffs').unshift(['Prices']);
+    const bytes = withMerged(await book.bytes(), 'A1:F1');
+    expect(await readWorkbook('prices.xlsx', bytes)).toEqual(smallList);
   });
 
   it('formatting that reaches the last cell of a sheet', async () => {
