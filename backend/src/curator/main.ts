@@ -72,7 +72,7 @@ program
   .option('--yes', 'do not ask')
   .option(
     '--accept-large-changes',
-    'allow a price to more than double, fall below half, or move to or from 0, and a provider to vanish',
+    'allow what looks like a slip, such as a price that more than doubles or falls below half, or a provider that vanishes',
   )
   .option('--allow-sample', 'allow a list that is marked as a sample')
   .addOption(

@@ -115,6 +115,14 @@ describe('prices publish', () => {
     await expectLive(2, 60);
   });
 
+  it('takes no yes for changes that it had not shown', async () => {
+    await makeLive(100);
+    await expectRefusal(`publish ${fileAt(109)}`, 'then publish again', () =>
+      makeLive(105).then(() => 'yes\n'),
+    );
+    await expectLive(2, 105);
+  });
+
   it('gives two publications at once different versions', async () => {
     const both = await Promise.all([101, 102].map(rate => prices(`publish ${fileAt(rate)} --yes`)));
     expect(both.map(({ stdout }) => /Published version (\d)/.exec(stdout)?.[1]).sort()).toEqual([

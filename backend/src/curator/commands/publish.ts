@@ -1,6 +1,6 @@
 import { readList } from '../files/listFile';
 import { withDatabase } from '../publishing/database';
-import { enforceGuards, type Waivers } from '../publishing/guards';
+import { enforceGuards, GuardError, type Waivers } from '../publishing/guards';
 import { reviewAgainstLive } from '../publishing/review';
 import { confirm, say, warn } from '../terminal';
 
@@ -23,6 +23,12 @@ export async function publish(file: string, options: Waivers & { yes?: boolean }
         warn(`Version ${live.version} was published meanwhile. Checking your list against it.`);
         say(`${reviewAgainstLive(live, draft)}\n`);
         enforceGuards(live, draft, options);
+        // The answer was to other changes than these, which may undo a colleague's.
+        if (!options.yes) {
+          throw new GuardError(
+            'Nothing was published. Read the changes above, then publish again.',
+          );
+        }
       }
     });
   });

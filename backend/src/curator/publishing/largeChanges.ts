@@ -1,29 +1,20 @@
 import {
-  foldName,
+  formatDuration,
   formatHuf,
+  formatKm,
   formatNumber,
   isMoney,
   isNest,
   type DraftList,
-  type Provider,
+  type Field,
 } from '@mennyi/pricing';
+import { losses } from './losses';
 import { pricedItems, type PricedItem } from './pricedItems';
 
 /** What looks like a slipped finger, in words. Unlike a diff, it sees through a change of ids. */
 export function largeChanges(before: DraftList, after: DraftList): string[] {
-  const offered = after.providers.filter(offersCars);
-  const vanished = before.providers
-    .filter(offersCars)
-    .filter(
-      old => !offered.some(it => it.id === old.id || foldName(it.name) === foldName(old.name)),
-    )
-    .map(({ name }) => `${name}: the provider vanishes from the results`);
   const pairs = pairUp(pricedItems(before), pricedItems(after));
-  return [...vanished, ...pairs.flatMap(([old, next]) => leaps(old, next))];
-}
-
-function offersCars({ active, plans }: Provider): boolean {
-  return active && plans.some(plan => plan.vehicleTariffs.length > 0);
+  return [...losses(before, after), ...pairs.flatMap(([old, next]) => leaps(old, next))];
 }
 
 /** An item's predecessor has all the same keys or, of those left over, the most keys in common. */
@@ -49,16 +40,24 @@ function pairUp(before: PricedItem[], after: PricedItem[]): [PricedItem, PricedI
 function leaps(before: PricedItem, after: PricedItem): string[] {
   return Object.entries(after.fields).flatMap(([key, field]) => {
     const stated = [before, after].some(item => typeof item.stated[key] === 'number');
-    if (isNest(field) || !isMoney(field) || !stated) {
+    if (isNest(field) || !stated) {
       return [];
     }
-    const [old, next] = [charged(before, key), charged(after, key)];
-    if (next <= old * 2 && next * 2 >= old) {
-      return [];
-    }
-    const what = [...after.names, field.label.en].join(' · ');
-    return `${what}: ${formatNumber(old, 'en')} → ${formatHuf(next, 'en')}`;
+    const move = leap(field, charged(before, key), charged(after, key));
+    return move ? `${[...after.names, field.label.en].join(' · ')}: ${move}` : [];
   });
+}
+
+function leap(field: Field, old: number, next: number): string | undefined {
+  const [low, high] = [Math.min(old, next), Math.max(old, next)];
+  if (isMoney(field) && high > low * 2) {
+    return `${formatNumber(old, 'en')} → ${formatHuf(next, 'en')}`;
+  }
+  // Lengths and distances do double. Tenfold is a stray zero, or hours typed as minutes.
+  if ((field.unit === 'minutes' || field.unit === 'km') && low > 0 && high >= low * 10) {
+    const format = field.unit === 'km' ? formatKm : formatDuration;
+    return `${format(old, 'en')} → ${format(next, 'en')}`;
+  }
 }
 
 function charged({ stated, inherited }: PricedItem, key: string): number {
