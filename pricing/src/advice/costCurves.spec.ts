@@ -36,6 +36,10 @@ function expectToMatchResults(...inputs: Parameters<typeof costCurves>): void {
   expect(leadersOf(curves)).toEqual(
     winners.filter(([, id], min) => min === 0 || id !== winners[min - 1]?.[1]),
   );
+  for (const { fromMin, fromKm } of curves.leaders) {
+    const min = fromMin - trip.durationMin;
+    expect(fromKm).toBe(extendTrip(trip, min, (extraKm * min) / extraMin).distanceKm);
+  }
 
   const drawn = curves.series[0]?.points.map(point => point.durationMin - trip.durationMin) ?? [];
   const minutes = [...new Set([0, ...drawn, extraMin])].sort((a, b) => a - b);

@@ -11,8 +11,13 @@ export interface CostCurves {
     provider: PreparedProvider;
     points: { durationMin: number; totalHuf: number | null }[];
   }[];
-  /** Who heads Results from which minute, having not done so a minute before. */
-  leaders: { fromMin: number; provider: PreparedProvider | null; totalHuf: number | null }[];
+  /** Who heads Results from which minute and distance, having not done so a minute before. */
+  leaders: {
+    fromMin: number;
+    fromKm: number;
+    provider: PreparedProvider | null;
+    totalHuf: number | null;
+  }[];
 }
 
 /**
@@ -45,6 +50,7 @@ export function costCurves(
     leaders: samples
       .map(sample => ({
         fromMin: sample.durationMin,
+        fromKm: sample.distanceKm,
         provider: sample.leader,
         totalHuf: sample.cheapest?.totalHuf ?? null,
       }))

@@ -97,7 +97,8 @@ describe('priceEdges against the engine', () => {
       const [nearest] = upTo(Math.min(120, Math.floor(trip.durationMin / 5))).flatMap(minutes => {
         const shorter = changed(-minutes, 0) ?? row;
         const end = trip.durationMin - minutes;
-        const fits = coveredMin(shorter.option) === end && coveredMin(row.option) !== end;
+        const lastsMin = coveredMin(shorter.option) || shorter.tariff.perMinuteUpToMin;
+        const fits = lastsMin === end && coveredMin(row.option) !== end;
         const savingHuf = row.totalHuf - shorter.totalHuf;
         return fits && savingHuf > 0 ? [[minutes, savingHuf]] : [];
       });

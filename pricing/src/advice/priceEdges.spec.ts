@@ -63,6 +63,11 @@ describe('ending sooner', () => {
     expect(sooner && billingName(sooner.offer.option, 'en')).toBe('3-hour package');
   });
 
+  it('names per-minute billing where that has just run out', () => {
+    const sooner = edgesOf({ packages, perMinuteUpToMin: 60 }, 62, 0)?.sooner;
+    expect(sooner).toMatchObject({ minutes: 2, savingHuf: 9_000 - 60 * 100 });
+  });
+
   it('gives up no more than a fifth of the trip, and two hours at most', () => {
     expect(edgesOf({ packages }, 225)?.sooner?.minutes).toBe(45);
     expect(edgesOf({ packages }, 226)?.sooner).toBeNull();

@@ -20,7 +20,7 @@ export interface PriceEdges {
   paidMin: number | null;
   /** The same for distance, in steps of 0.1 km. */
   paidKm: number | null;
-  /** Ending a little sooner fits a cheaper package. */
+  /** Ending a little sooner fits a cheaper package, or keeps per-minute billing. */
   sooner: { minutes: number; savingHuf: number; offer: Offer } | null;
   delay: {
     minutes: number;
@@ -62,7 +62,11 @@ function repeatsFor({ option }: Row, late: Trip): boolean {
   return repeats && late.durationMin > coveredMin(option);
 }
 
-/** The nearest end of other packages that cost less. Saving the row's own overtime is no news. */
+function runsOutAt({ option, tariff }: Offer): number {
+  return option.kind === 'perMinute' ? tariff.perMinuteUpToMin : coveredMin(option);
+}
+
+/** The nearest end of another billing that costs less. Saving the row's own overtime is no news. */
 function soonerPackage(row: Row, trip: Trip, profile: Profile): PriceEdges['sooner'] {
   const { durationMin } = trip;
   const tariffs = usableTariffs(row.vehicle, profile);
@@ -74,7 +78,7 @@ function soonerPackage(row: Row, trip: Trip, profile: Profile): PriceEdges['soon
   for (let end = stepFrom(durationMin - slackMin); end < durationMin; end = stepFrom(end + 1)) {
     const minutes = durationMin - end;
     const offer = priceVehicle(row.vehicle, extendTrip(trip, -minutes, 0), profile);
-    const fitsOthers = offer && coveredMin(offer.option) === end && coveredMin(row.option) !== end;
+    const fitsOthers = offer && runsOutAt(offer) === end && runsOutAt(row) !== end;
     if (fitsOthers && offer.totalHuf < row.totalHuf) {
       nearest = { minutes, savingHuf: row.totalHuf - offer.totalHuf, offer };
     }

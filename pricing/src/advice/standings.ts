@@ -23,6 +23,7 @@ interface Standing {
 /** Where each provider stands at one point of a growing trip. */
 export interface Sample {
   durationMin: number;
+  distanceKm: number;
   standings: Standing[];
   cheapest: Offer | null;
   leader: PreparedProvider | null;
@@ -41,7 +42,13 @@ export function sampleAfter(earlier: readonly Standing[], trip: Trip): Sample {
     null,
   );
   const leader = cheapest?.tariff.plan.provider ?? null;
-  return { durationMin: trip.durationMin, standings, cheapest, leader };
+  return {
+    durationMin: trip.durationMin,
+    distanceKm: trip.distanceKm,
+    standings,
+    cheapest,
+    leader,
+  };
 }
 
 function advance(earlier: Standing, trip: Trip): Standing {

@@ -54,6 +54,14 @@ describe('the changes between two lists', () => {
     ]);
   });
 
+  it('names a zone or a plan that goes in one line, and not by its fee', () => {
+    const plus = aPlan({ id: 'plus', name: 'Plus', vehicleTariffs: [aTariff({ id: 'plus' })] });
+    const zones = [{ id: 'erd', name: 'Érd', feeHuf: 1_190 }];
+    const after = listWith({});
+    const before = { ...after, providers: [aProvider({ zones, plans: [aPlan(), plus] })] };
+    expect(said(before, after)).toEqual(['removed |  | Zone: Érd', 'removed |  | Plan: Plus']);
+  });
+
   it("calls categories and requirements by the list's names for them", () => {
     const { categoryLabels, eligibilityLabels } = sampleList;
     const labels = { categoryLabels, eligibilityLabels };

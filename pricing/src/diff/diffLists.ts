@@ -1,5 +1,5 @@
 import type { Field } from '../fields/field';
-import { TARIFF_FIELDS } from '../fields/tables';
+import { TARIFF_FIELDS, ZONE_FIELDS } from '../fields/tables';
 import type { Words } from '../numbers/language';
 import type { DraftList } from '../schema/priceList';
 import { outlineList, type Outline } from './outline';
@@ -67,16 +67,18 @@ function compare(diff: Diff, before: Outline, after: Outline, parent: Place): vo
   }
 }
 
-/** Reports an item that only one side has, and what it holds, down to vehicles. */
+/** Reports an item that only one side has, and what a new one holds, down to vehicles. */
 function announce(diff: Diff, node: Outline, side: 'old' | 'new', parent: Place): void {
   const place = enter(parent, node);
+  // A zone that goes is named, lest it read as a fee that was abolished.
+  const headlineKey = side === 'old' && node.fields === ZONE_FIELDS ? 'name' : node.headline;
   const headline = readingsOf(diff[side], node.item, node.fields).find(
-    ({ key }) => key === node.headline,
+    ({ key }) => key === headlineKey,
   );
   if (headline) {
     record(diff, place, headline, { [side]: headline });
   }
-  if (node.fields !== TARIFF_FIELDS) {
+  if (side === 'new' && node.fields !== TARIFF_FIELDS) {
     node.children().forEach(child => announce(diff, child, side, place));
   }
 }

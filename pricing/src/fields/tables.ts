@@ -45,11 +45,11 @@ export const PACKAGE_FIELDS = {
   combines: field('yesNo', 'Combines with other packages', 'Más csomagokkal összevonható', {
     whenAbsent: false,
   }),
-  activation: field('choice', 'How to get it', 'Igénylés módja', {
+  activation: field('choice', 'How to get it', 'Igénybevétel módja', {
     choices: {
       automatic: { en: 'applies by itself', hu: 'automatikus' },
-      pickAtStart: { en: 'pick at start', hu: 'induláskor választható' },
-      bookAhead: { en: 'book ahead', hu: 'előre foglalható' },
+      pickAtStart: { en: 'pick at start', hu: 'induláskor kell kiválasztani' },
+      bookAhead: { en: 'book ahead', hu: 'előre kell foglalni' },
     },
   }),
 } satisfies FieldsOf<Package>;
@@ -111,10 +111,10 @@ export const PLAN_FIELDS = {
 export const PROVIDER_FIELDS = {
   id: PLAN_FIELDS.providerId,
   name: field('text', 'Provider', 'Szolgáltató'),
-  active: field('yesNo', 'In service', 'Működik'),
+  active: field('yesNo', 'In service', 'Elérhető'),
   vignetteIncluded: field('yesNo', 'Vignette included', 'Matrica az árban'),
   airportFeeHuf: price('HUF', 'Airport fee', 'Reptéri díj'),
-  priceUrl: field('text', 'Price page', 'Árlista címe'),
+  priceUrl: field('text', 'Price page', 'Díjszabás weboldala'),
   figuresDate: field('date', 'Date of the figures', 'Az árak dátuma'),
   zones: nest('list', 'Zones', 'Zónák', ZONE_FIELDS),
   plans: nest('list', 'Plans', 'Díjcsomagok', PLAN_FIELDS),
