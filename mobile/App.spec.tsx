@@ -135,6 +135,22 @@ it('goes back to the loader when the list is damaged, with journeys whole', asyn
   expect(screen.getByText('Airport run')).toBeOnTheScreen();
 });
 
+it('keeps a link that arrives while the loader shows', async () => {
+  phone = new Phone();
+  phone.offline = true;
+  await launch();
+  await openLink('mennyi://trip?minutes=20&km=77');
+  phone.offline = false;
+  await tap('Retry');
+  expect(screen.getByLabelText('Distance, km')).toHaveDisplayValue('77');
+});
+
+it('names its switches in the way that a phone reads', async () => {
+  await launch();
+  await tap('Settings');
+  expect(screen.getByLabelText('Round totals')).toHaveProp('accessibilityLabel', 'Round totals');
+});
+
 it('asks before a link throws away an edit, and then fills in Calculator', async () => {
   await launch();
   await tap('Saved');

@@ -40,9 +40,16 @@ test('brings an error into view on a small screen', async () => {
   await phone.type('Distance', '-5');
   await eventually(async () => {
     const error = await phone.page.getByRole('alert').boundingBox();
-    const dock = await phone.control('Quick hop').boundingBox();
+    const dock = await phone.control('Calculate').boundingBox();
     expect(error!.y + error!.height).toBeLessThanOrEqual(dock!.y);
   });
+});
+
+test('says why Calculate is off when the fault is further down', async () => {
+  const { phone } = await start(listOf());
+  await phone.launch('mennyi://trip?minutes=90&km=10&parked=60');
+  await phone.tap('Quick hop');
+  await phone.expectText('Fix this first: Parked during the rental');
 });
 
 test('shows 26 hours as a day and two hours', async () => {

@@ -17,6 +17,7 @@ test('a name is 1 to 40 characters, unique, and only ever text', async () => {
   await phone.saveAs(odd);
 
   await phone.tap('Save journey');
+  await phone.field('Name').and(phone.page.locator(':focus')).waitFor();
   await phone.tap('Save');
   await phone.expectText('Enter a name of 1 to 40 characters');
   await phone.type('Name', 'x'.repeat(41));
@@ -121,4 +122,18 @@ test('a journey says what has left the list, and is not priced as another trip',
   await phone.finishSheet('Edit');
   await phone.expectText("End zone Érd This place isn't in the price list");
   expect(await phone.control('Save changes').isDisabled()).toBe(true);
+});
+
+test('a double tap neither closes a sheet, deletes a journey nor applies an update', async () => {
+  const { phone, server } = await start(listOf([alfa()]));
+  await phone.saveAs('Commute');
+  await phone.openTab('Saved');
+  await phone.doubleTap('Actions for Commute');
+  await phone.doubleTap('Delete');
+  await phone.finishSheet('Cancel');
+
+  await server.publish(listOf([alfa(109)]));
+  await phone.openTab('Updates');
+  await phone.doubleTap('Check now');
+  await phone.expectText('Version 1', 'Commute', 'New prices start after Apply');
 });

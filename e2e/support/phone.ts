@@ -43,6 +43,18 @@ export class Phone {
     return this.control(name, role).click();
   }
 
+  /** Two quick taps on the same spot, near the button's right end, whatever is there by the second. */
+  async doubleTap(name: Name): Promise<void> {
+    await this.control(name).hover();
+    await this.control(name).evaluate(async button => {
+      const { right, top, height } = button.getBoundingClientRect();
+      for (const pauseMs of [150, 600]) {
+        (document.elementFromPoint(right - 30, top + height / 2) as HTMLElement).click();
+        await new Promise(resolve => setTimeout(resolve, pauseMs));
+      }
+    });
+  }
+
   /** Taps a button that closes the open sheet. */
   async finishSheet(name: Name, role: Role = 'button'): Promise<void> {
     const sheet = this.page.getByRole('dialog');

@@ -1,15 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { TYPE, useColors, type Tone } from '../theme';
+import { SCALE_LIMIT, TYPE, useColors, type Tone } from '../theme';
 
 export interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPE;
   tone?: Tone;
   centred?: boolean;
 }
-
-/** Beyond this, one word or one price in the display sizes is wider than a phone. */
-const DISPLAY_SCALE_LIMIT = 1.3;
 
 export function AppText({
   variant = 'body',
@@ -23,7 +20,7 @@ export function AppText({
   return (
     <Text
       aria-level={rest.role === 'heading' ? 1 : undefined}
-      maxFontSizeMultiplier={isDisplay ? DISPLAY_SCALE_LIMIT : undefined}
+      maxFontSizeMultiplier={isDisplay ? SCALE_LIMIT : undefined}
       style={[styles.text, TYPE[variant], { color }, centred && styles.centred, style]}
       {...rest}
     />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Inverse, layout, RADIUS, SIZE, SPACE, useColors } from '../theme';
 import { AppText } from './AppText';
 import { Surface } from './Surface';
@@ -43,13 +43,20 @@ export function Button({ label, onPress, variant = 'primary', disabled, busy }: 
   );
 }
 
+interface RowProps {
+  /** Lets no touch through, without looking disabled. */
+  inert?: boolean;
+  children: ReactNode;
+}
+
 /** Buttons side by side, or one above the other when their labels don't fit. */
-export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
-  return <Surface style={styles.row}>{children}</Surface>;
+export function ButtonRow({ inert, children }: RowProps): ReactNode {
+  return <View style={[styles.row, inert && styles.inert]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  inert: { pointerEvents: 'none' },
   button: { flexGrow: 1, flexShrink: 1 },
   wide: { flexGrow: 4 },
   face: {

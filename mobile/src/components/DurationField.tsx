@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { tidyDuration, type DurationText } from '../lib/typed';
 import { layout } from '../theme';
-import { Problem } from './Notice';
+import { Problem } from './Problem';
 import { NumberField } from './TextField';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../i18n';
-import { layout, SIZE, SPACE } from '../theme';
+import { layout, SCALE_LIMIT, SIZE, SPACE } from '../theme';
 import { AppText, Hint } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -20,10 +20,13 @@ export function Header({ title, subtitle, compact, onBack, action }: Props): Rea
     <View style={[layout.row, styles.header, onBack && styles.withBack]}>
       {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
       <View style={layout.grow}>
-        <AppText role="heading" variant={compact ? 'large' : 'title'}>
+        <AppText
+          role="heading"
+          maxFontSizeMultiplier={SCALE_LIMIT}
+          variant={compact ? 'large' : 'title'}>
           {title}
         </AppText>
-        {subtitle ? <Hint>{subtitle}</Hint> : null}
+        {subtitle ? <Hint maxFontSizeMultiplier={SCALE_LIMIT}>{subtitle}</Hint> : null}
       </View>
       {action}
     </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { layout, type Tone } from '../theme';
 import { AppText, Hint } from './AppText';
 import { Badges } from './Badges';
@@ -16,7 +16,8 @@ export function HeroTotal({ total, tone }: { total: string; tone?: Tone }): Reac
       variant={total.length > LONGEST_HERO_TOTAL ? 'title' : 'hero'}
       tone={tone}
       numberOfLines={1}
-      adjustsFontSizeToFit>
+      adjustsFontSizeToFit
+      style={styles.total}>
       {total}
     </AppText>
   );
@@ -55,3 +56,6 @@ export function HeroCard({
     </Card>
   );
 }
+
+// iOS would shrink the text without end to fit a fixed line height.
+const styles = StyleSheet.create({ total: { lineHeight: undefined } });

@@ -1,12 +1,10 @@
-import { useContext, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAnnouncement } from '../hooks/useAnnouncement';
-import { RevealScope } from '../hooks/useReveal';
 import { layout, SPACE, type Tone } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-interface Props {
+export interface NoticeProps {
   text: string;
   icon?: IconName;
   tone?: Tone;
@@ -19,7 +17,7 @@ export function Notice({
   icon = 'alert-outline',
   tone = 'warning',
   iconTone = tone,
-}: Props): ReactNode {
+}: NoticeProps): ReactNode {
   return (
     <View style={styles.notice}>
       <Icon name={icon} size={20} tone={iconTone} />
@@ -27,20 +25,6 @@ export function Notice({
         {text}
       </AppText>
     </View>
-  );
-}
-
-/** Something that went wrong, which screen readers announce. Without a text it is nothing. */
-export function Problem({ text, tone = 'danger', icon }: Partial<Props>): ReactNode {
-  const view = useRef<View>(null);
-  const reveal = useContext(RevealScope);
-  useAnnouncement(text);
-  return (
-    text !== undefined && (
-      <View ref={view} role="alert" onLayout={() => reveal?.(view.current)}>
-        <Notice text={text} tone={tone} icon={icon ?? 'alert-circle-outline'} />
-      </View>
-    )
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Inverse, layout, RADIUS, SHADOW, SIZE, ThemeScope } from '../theme';
+import { Inverse, layout, RADIUS, SCALE_LIMIT, SHADOW, SIZE, ThemeScope } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { SlidingChip } from './SlidingChip';
@@ -38,7 +38,7 @@ export function PillTabs({ tabs, current }: { tabs: PillTab[]; current: number }
                   <Icon name={icon} />
                   {news !== undefined && <Surface ground="danger" style={styles.dot} />}
                 </View>
-                <AppText variant="badge" maxFontSizeMultiplier={1.3}>
+                <AppText variant="badge" maxFontSizeMultiplier={SCALE_LIMIT}>
                   {label}
                 </AppText>
               </Inverse>

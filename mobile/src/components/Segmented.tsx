@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Inverse, layout, RADIUS, SIZE, SPACE } from '../theme';
+import { Inverse, layout, RADIUS, SCALE_LIMIT, SIZE, SPACE } from '../theme';
 import { AppText } from './AppText';
 import { SlidingChip } from './SlidingChip';
 import { Surface } from './Surface';
@@ -33,7 +33,7 @@ export function Segmented<Value extends string>({
             onPress={() => onChange(option)}
             style={[layout.grow, layout.centred, styles.option]}>
             <Inverse when={option === value}>
-              <AppText variant="small" centred maxFontSizeMultiplier={1.4}>
+              <AppText variant="small" centred maxFontSizeMultiplier={SCALE_LIMIT}>
                 {labelOf(option)}
               </AppText>
             </Inverse>

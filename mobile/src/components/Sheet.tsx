@@ -1,9 +1,10 @@
 import { useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
-import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSettled } from '../hooks/useSettled';
 import { useLocale } from '../i18n';
-import { layout, RADIUS, SHADOW, SPACE, SPRING, useColors } from '../theme';
+import { RADIUS, SHADOW, SPACE, SPRING, useColors } from '../theme';
 import { ButtonRow } from './Button';
 import { Header } from './Header';
 import { IconButton } from './IconButton';
@@ -18,12 +19,23 @@ interface Props {
   title: string;
   /** Buttons that stay in view below the content. */
   actions?: ReactNode;
+  /** Then a tap beside the sheet, meant for hiding the keyboard, does only that. */
+  holdsTyping?: boolean;
+  onOpen?: () => void;
   onClosed: () => void;
   children: ReactNode;
 }
 
 /** Opens when it is mounted. Unmount it in `onClosed`. */
-export function Sheet({ ref, title, actions, onClosed, children }: Props): ReactNode {
+export function Sheet({
+  ref,
+  title,
+  actions,
+  holdsTyping,
+  onOpen,
+  onClosed,
+  children,
+}: Props): ReactNode {
   const { t } = useLocale();
   const colors = useColors();
   const sheet = useRef<ActionSheetRef>(null);
@@ -34,12 +46,17 @@ export function Sheet({ ref, title, actions, onClosed, children }: Props): React
     sheet.current?.hide();
   };
   useImperativeHandle(ref, () => ({ close }));
-  useEffect(() => sheet.current?.show(), []);
+  useEffect(() => {
+    // The sheet makes room only for a keyboard that opens after it.
+    Keyboard.dismiss();
+    sheet.current?.show();
+  }, []);
 
   return (
     <ActionSheet
       ref={sheet}
       gestureEnabled
+      closeOnTouchBackdrop={useSettled() && !holdsTyping}
       disableElevation
       animated={!useReducedMotion()}
       openAnimationConfig={SPRING.sheet}
@@ -47,6 +64,8 @@ export function Sheet({ ref, title, actions, onClosed, children }: Props): React
       backdropProps={{ 'aria-hidden': true, tabIndex: -1 }}
       containerStyle={[styles.sheet, { backgroundColor: colors.card }]}
       indicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
+      onTouchBackdrop={() => Keyboard.dismiss()}
+      onOpen={onOpen}
       onClose={() => {
         onClosed();
         afterwards.current?.();
@@ -66,18 +85,6 @@ export function Sheet({ ref, title, actions, onClosed, children }: Props): React
   );
 }
 
-/** A sheet's scrolling middle. */
-export function SheetBody({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[layout.list, styles.body]}>
-      {children}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   sheet: {
     borderTopLeftRadius: RADIUS.sheet,
@@ -85,6 +92,5 @@ const styles = StyleSheet.create({
     boxShadow: SHADOW.sheet,
   },
   handle: { width: 40, height: 4, marginTop: SPACE.s, marginBottom: 0 },
-  body: { gap: SPACE.m },
   actions: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.xs, paddingBottom: SPACE.l },
 });

@@ -11,10 +11,9 @@ interface Props {
 
 /** The inverse pill that slides behind the chosen one of several equal siblings. */
 export function SlidingChip({ index, count }: Props): ReactNode {
-  const slide = useAnimatedStyle(
-    () => ({ transform: [{ translateX: withSpring(`${index * 100}%` as const, SPRING.chip) }] }),
-    [index],
-  );
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: withSpring(`${index * 100}%` as const, SPRING.chip) }],
+  }));
   return (
     <Animated.View style={[styles.track, { width: `${100 / count}%` }, slide]}>
       <Inverse>

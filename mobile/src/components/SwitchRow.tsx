@@ -33,7 +33,8 @@ export function SwitchRow({ label, hint, leading, value, onChange }: Props): Rea
         </View>
       </Pressable>
       <Switch
-        aria-label={label}
+        // Switch doesn't pass `aria-label` on to a phone.
+        accessibilityLabel={label}
         accessibilityHint={hint}
         value={value}
         onValueChange={onChange}

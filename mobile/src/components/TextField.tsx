@@ -1,9 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useLocale } from '../i18n';
 import { layout, RADIUS, SIZE, SPACE, TYPE, useColors, useScheme } from '../theme';
 import { Hint } from './AppText';
 
 export interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   /** What screen readers add after the label. */
   about?: string;
@@ -21,6 +23,7 @@ export function TextField({
   style,
   ...rest
 }: TextFieldProps): ReactNode {
+  const { t } = useLocale();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const borderColor = invalid ? colors.danger : focused ? colors.text : colors.outline;
@@ -32,6 +35,7 @@ export function TextField({
         aria-invalid={invalid}
         // On iOS this also puts a Done button above number pads, which have no return key.
         returnKeyType="done"
+        inputAccessoryViewButtonLabel={t('common.done')}
         keyboardAppearance={useScheme()}
         placeholderTextColor={colors.muted}
         onFocus={() => setFocused(true)}
@@ -42,6 +46,7 @@ export function TextField({
         style={[
           styles.input,
           (focused || invalid) && styles.marked,
+          unit !== undefined && styles.beforeUnit,
           rest.value === '' && styles.empty,
           { borderColor, color: colors.text },
           style,
@@ -85,5 +90,6 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.l,
     pointerEvents: 'none',
   },
+  beforeUnit: { paddingRight: SIZE.control },
   empty: { fontFamily: TYPE.body.fontFamily },
 });

@@ -1,4 +1,4 @@
-import type { PriceList, Trip, Vehicle } from '@mennyi/pricing';
+import type { DraftList, Trip, Vehicle } from '@mennyi/pricing';
 import type { Journey } from './journey';
 
 export type Names = Journey['names'];
@@ -9,7 +9,7 @@ export interface Place {
 }
 
 /** Each end zone once, by id, with the providers that serve it. */
-export function placesOf(list: PriceList): Map<string, Place> {
+export function placesOf(list: DraftList): Map<string, Place> {
   const places = new Map<string, Place>();
   for (const provider of list.providers.filter(({ active }) => active)) {
     for (const { id, name } of provider.zones) {
@@ -22,7 +22,7 @@ export function placesOf(list: PriceList): Map<string, Place> {
 }
 
 /** The names of what a trip refers to: from the list, or else as they were once `remembered`. */
-export function namesOf(list: PriceList, trip: Trip, remembered: Names = {}): Names {
+export function namesOf(list: DraftList, trip: Trip, remembered: Names = {}): Names {
   const names: Names = {};
   const note = (kind: 'zone' | 'provider', id: string, listed?: { name: string }): void => {
     names[`${kind}:${id}`] = listed?.name ?? nameOf(remembered, kind, id);

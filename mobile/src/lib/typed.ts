@@ -17,6 +17,10 @@ export function typedNumber(text: string, range: Range, whenEmpty?: number): num
   return typed.problem === 'empty' ? (whenEmpty ?? null) : null;
 }
 
+export function typedTimes(text: string): number | null {
+  return typedNumber(text, TRIP_RANGES.timesPerMonth, 0);
+}
+
 export type DurationText = Record<'days' | 'hours' | 'minutes', string>;
 
 const DURATION_PART: Range = { min: 0, max: 1_000_000, decimals: 2 };

@@ -1,4 +1,4 @@
-import { fullHoursAfter, minutesBetween } from './week';
+import { fullHoursAfter, minutesBetween, nextAt } from './week';
 
 it.each([
   ['fri', '17:00', 'sun', '20:00', 51 * 60],
@@ -10,6 +10,11 @@ it.each([
   expect(minutesBetween({ weekday: from, time: start }, { weekday: until, time: end })).toBe(
     minutes,
   );
+});
+
+it('takes an earlier time for the next day', () => {
+  const from = { weekday: 'sun', time: '22:00' } as const;
+  expect(['23:30', '1:00'].map(time => nextAt(from, time).weekday)).toEqual(['sun', 'mon']);
 });
 
 it('proposes a full hour, on the next day if need be', () => {

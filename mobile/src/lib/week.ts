@@ -17,6 +17,13 @@ export function fullHoursAfter(now: Date, hours: number): Moment {
   return { weekday: WEEKDAYS[then.getDay() - 1] ?? 'sun', time: `${then.getHours()}:00` };
 }
 
+/** The first time after `from` that the clock shows `time`: the same day, or else the next. */
+export function nextAt(from: Moment, time: string): Moment {
+  const sameDay = (typedClock(time) ?? Infinity) > (typedClock(from.time) ?? 0);
+  const nextDay = WEEKDAYS[WEEKDAYS.indexOf(from.weekday) + 1] ?? 'mon';
+  return { weekday: sameDay ? from.weekday : nextDay, time };
+}
+
 /** An end that isn't after the start falls in the next week. Null when a time is refused. */
 export function minutesBetween(from: Moment, until: Moment): number | null {
   const start = typedClock(from.time);

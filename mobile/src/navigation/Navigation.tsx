@@ -39,14 +39,17 @@ function Tabs(): ReactNode {
   );
 }
 
-export function Navigation(): ReactNode {
+export function Navigation({ earlyLink }: { earlyLink?: string }): ReactNode {
   const { page } = useColors();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
     [page],
   );
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      linking={earlyLink ? { ...linking, getInitialURL: () => earlyLink } : linking}
+      documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Group screenLayout={guardTrip}>

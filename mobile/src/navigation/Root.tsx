@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useColorScheme } from 'react-native';
+import { Linking, useColorScheme } from 'react-native';
 import { Toasts } from '../components/Toasts';
 import { useLastTrip } from '../context/LastTripContext';
 import { usePreferences } from '../context/PreferencesContext';
@@ -28,7 +28,16 @@ function Appearance({ children }: { children: ReactNode }): ReactNode {
 function LoaderOrApp(): ReactNode {
   const prices = usePrices().status;
   const stored = [usePreferences().status, useLastTrip().status];
-  return prices === 'ready' && !stored.includes('loading') ? <Navigation /> : <LoaderScreen />;
+  const ready = prices === 'ready' && !stored.includes('loading');
+
+  // Until the navigator is there to listen, a link is kept for it.
+  const [earlyLink, setEarlyLink] = useState<string>();
+  useEffect(() => {
+    const listener = ready ? null : Linking.addEventListener('url', ({ url }) => setEarlyLink(url));
+    return () => listener?.remove();
+  }, [ready]);
+
+  return ready ? <Navigation earlyLink={earlyLink} /> : <LoaderScreen />;
 }
 
 export function Root(): ReactNode {

@@ -10,6 +10,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { TripInput } from '../lib/journey';
+import type { Names } from '../lib/names';
 
 export type TabRoutes = {
   /** A link's parameters, unchecked. */
@@ -22,7 +23,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Results: { input: TripInput; journeyId?: string };
-  Detail: { trip: Trip; vehicleId: string };
+  Detail: { trip: Trip; vehicleId: string; names: Names };
   EditJourney: { journeyId: string };
   MyMonth: undefined;
   Settings: undefined;

@@ -1,21 +1,25 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
-import { Chip, ChipLine } from '../../components/Chip';
+import { Dock } from '../../components/Dock';
 import { Header } from '../../components/Header';
-import { Problem } from '../../components/Notice';
-import { Dock, Page, Screen } from '../../components/Screen';
+import { Page } from '../../components/Page';
+import { Problem } from '../../components/Problem';
+import { Screen } from '../../components/Screen';
 import { useLastTrip } from '../../context/LastTripContext';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useLocale } from '../../i18n';
 import { formOfLink } from '../../lib/tripLink';
-import { durationText } from '../../lib/typed';
 import type { TabProps } from '../../navigation/routes';
 import { SaveJourneySheet } from '../shared/SaveJourneySheet';
 import { SettingsButton } from '../shared/SettingsButton';
-import { PRESETS } from './presets';
+import { FaultPointer } from './FaultPointer';
+import { PresetChips, PRESETS } from './PresetChips';
 import { TripFields } from './TripFields';
 import { useTripForm } from './useTripForm';
+
+/** On a shorter screen, presets in the dock would cover the distance field. */
+const ROOMY_HEIGHT = 620;
 
 export function CalculatorScreen({ navigation, route }: TabProps<'Calculator'>): ReactNode {
   const { t } = useLocale();
@@ -23,6 +27,7 @@ export function CalculatorScreen({ navigation, route }: TabProps<'Calculator'>):
   const editor = useTripForm(lastTrip.initial ?? { mode: 'simple', trip: PRESETS[0].trip });
   const { input, change } = editor;
   const typing = useKeyboardShown();
+  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT && !typing;
   const [saving, setSaving] = useState(false);
   const [badLink, setBadLink] = useState(false);
 
@@ -49,25 +54,11 @@ export function CalculatorScreen({ navigation, route }: TabProps<'Calculator'>):
       <Page>
         {badLink && <Problem text={t('calculator.badLink')} />}
         <TripFields editor={editor} />
+        {!roomy && <PresetChips editor={editor} />}
       </Page>
       <Dock>
-        {/* Above a keyboard, a small phone needs this room for the field and its error. */}
-        {!typing && (
-          <ChipLine>
-            {PRESETS.map(({ name, trip: { durationMin, distanceKm } }) => (
-              <Chip
-                key={name}
-                label={t(`calculator.presets.${name}`)}
-                selected={
-                  input?.trip.durationMin === durationMin && input.trip.distanceKm === distanceKm
-                }
-                onPress={() =>
-                  change({ duration: durationText(durationMin), km: String(distanceKm) })
-                }
-              />
-            ))}
-          </ChipLine>
-        )}
+        <FaultPointer faults={editor.faults} />
+        {roomy && <PresetChips editor={editor} />}
         <ButtonRow>
           <Button
             variant="outlined"

@@ -2,7 +2,7 @@ import { AIRPORT_LEGS, TRIP_RANGES } from '@mennyi/pricing';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Hint } from '../../components/AppText';
-import { Problem } from '../../components/Notice';
+import { Problem } from '../../components/Problem';
 import { Section } from '../../components/Section';
 import { Segmented } from '../../components/Segmented';
 import { SwitchRow } from '../../components/SwitchRow';

@@ -3,7 +3,7 @@ import { Fragment, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActionRow } from '../../components/ActionRow';
 import { Hint } from '../../components/AppText';
-import { Problem } from '../../components/Notice';
+import { Problem } from '../../components/Problem';
 import { NumberField } from '../../components/TextField';
 import { usePriceList } from '../../context/PricesContext';
 import { useLocale } from '../../i18n';

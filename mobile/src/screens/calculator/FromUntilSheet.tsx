@@ -1,21 +1,22 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { Problem } from '../../components/Notice';
+import { Problem } from '../../components/Problem';
 import { Section } from '../../components/Section';
 import { Segmented } from '../../components/Segmented';
-import { Sheet, SheetBody, type SheetHandle } from '../../components/Sheet';
+import { Sheet, type SheetHandle } from '../../components/Sheet';
+import { SheetBody } from '../../components/SheetBody';
 import { NumberField } from '../../components/TextField';
 import { useServices } from '../../context/ServicesContext';
 import { useLocale } from '../../i18n';
 import { typedClock } from '../../lib/typed';
-import { fullHoursAfter, minutesBetween, WEEKDAYS, type Moment } from '../../lib/week';
+import { fullHoursAfter, minutesBetween, nextAt, WEEKDAYS, type Moment } from '../../lib/week';
 import { layout } from '../../theme';
 
 interface MomentProps {
   end: 'from' | 'until';
   value: Moment;
-  onChange: (value: Moment) => void;
+  onChange: (change: Partial<Moment>) => void;
 }
 
 function MomentFields({ end, value, onChange }: MomentProps): ReactNode {
@@ -28,14 +29,14 @@ function MomentFields({ end, value, onChange }: MomentProps): ReactNode {
         options={WEEKDAYS}
         labelOf={weekday => t(`fromUntil.weekdays.${weekday}`)}
         value={value.weekday}
-        onChange={weekday => onChange({ ...value, weekday })}
+        onChange={weekday => onChange({ weekday })}
       />
       <View style={layout.fields}>
         <NumberField
           label={t(`fromUntil.${end}Time`)}
           value={value.time}
           invalid={invalid}
-          onChangeText={time => onChange({ ...value, time })}
+          onChangeText={time => onChange({ time })}
         />
       </View>
       {invalid && <Problem text={t('fromUntil.timeProblem')} />}
@@ -53,7 +54,11 @@ export function FromUntilSheet({ onChoose, onClosed }: Props): ReactNode {
   const { clock } = useServices();
   const sheet = useRef<SheetHandle>(null);
   const [from, setFrom] = useState(() => fullHoursAfter(clock.now(), 1));
-  const [until, setUntil] = useState(() => fullHoursAfter(clock.now(), 4));
+  // The end's day follows the start until it has been chosen.
+  const [end, setEnd] = useState<Partial<Moment> & Pick<Moment, 'time'>>(() => ({
+    time: fullHoursAfter(clock.now(), 4).time,
+  }));
+  const until = { ...nextAt(from, end.time), ...end };
   const minutes = minutesBetween(from, until);
 
   const choose = (): void => {
@@ -73,8 +78,16 @@ export function FromUntilSheet({ onChoose, onClosed }: Props): ReactNode {
       onClosed={onClosed}
       actions={<Button label={label} disabled={!minutes} onPress={choose} />}>
       <SheetBody>
-        <MomentFields end="from" value={from} onChange={setFrom} />
-        <MomentFields end="until" value={until} onChange={setUntil} />
+        <MomentFields
+          end="from"
+          value={from}
+          onChange={change => setFrom({ ...from, ...change })}
+        />
+        <MomentFields
+          end="until"
+          value={until}
+          onChange={change => setEnd({ ...end, ...change })}
+        />
       </SheetBody>
     </Sheet>
   );

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { DurationField } from '../../components/DurationField';
-import { Problem } from '../../components/Notice';
+import { Problem } from '../../components/Problem';
 import { Section } from '../../components/Section';
 import { Segmented } from '../../components/Segmented';
 import { Stepper } from '../../components/Stepper';

@@ -34,12 +34,16 @@ export function Alternatives({ row, trip, onHold }: Props): ReactNode {
   const { t } = locale;
   const [showAll, setShowAll] = useState(false);
   const paybacks = planPaybacks(row, trip, useProfile());
-  const billings = otherBillings(row, trip);
+  // A cap holds for every billing of the plan, though another plan may allow the trip.
+  const billings = row.overCap ? [] : otherBillings(row, trip);
   const plans = otherPlanOffers(row, trip).filter(
     ({ tariff }) => !paybacks.some(({ offer }) => offer.tariff === tariff),
   );
   const all = billings.length + plans.length;
-  const others = [...(showAll ? billings : billings.slice(0, FIRST_BILLINGS)), ...plans].sort(
+  const likely = billings.filter(({ option }) =>
+    option.parts.every(({ pkg }) => !pkg.repeats || pkg.durationMin <= 2 * trip.durationMin),
+  );
+  const others = [...(showAll ? billings : likely.slice(0, FIRST_BILLINGS)), ...plans].sort(
     (a, b) => a.totalHuf - b.totalHuf,
   );
 

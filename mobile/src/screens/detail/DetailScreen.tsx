@@ -2,11 +2,13 @@ import type { Offer } from '@mennyi/pricing';
 import { useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
+import { BottomSpace, Dock } from '../../components/Dock';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import { Problem } from '../../components/Notice';
-import { BottomSpace, Dock, Page, Screen } from '../../components/Screen';
+import { Page } from '../../components/Page';
+import { Problem } from '../../components/Problem';
+import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/Toasts';
 import { usePreferences } from '../../context/PreferencesContext';
 import { useAttempt } from '../../hooks/useAttempt';
@@ -23,13 +25,13 @@ import { Source } from './Source';
 import { Summary } from './Summary';
 
 export function DetailScreen({ navigation, route }: StackProps<'Detail'>): ReactNode {
-  const { trip, vehicleId } = route.params;
+  const { trip, vehicleId, names } = route.params;
   const { t } = useLocale();
   const { preferences, update } = usePreferences();
   const rows = useEstimates(trip);
   const row = rows.find(({ vehicle }) => vehicle.id === vehicleId);
   const page = useRef<ScrollView>(null);
-  const sharing = useShare();
+  const sharing = useShare(names);
   const holding = useAttempt();
   const goBack = (): void => navigation.goBack();
 
@@ -62,11 +64,13 @@ export function DetailScreen({ navigation, route }: StackProps<'Detail'>): React
       <Page ref={page}>
         {row ? (
           <>
-            <Summary row={row} trip={trip} />
+            <Summary row={row} trip={trip} names={names} />
             <Breakdown row={row} trip={trip} />
             <Edges row={row} trip={trip} />
             <Conditions row={row} trip={trip} />
-            {preferences.showAlternatives && <Alternatives row={row} trip={trip} onHold={hold} />}
+            {preferences.showAlternatives && !row.zoneNotServed && (
+              <Alternatives row={row} trip={trip} onHold={hold} />
+            )}
             <Source provider={row.vehicle.provider.source} />
           </>
         ) : (

@@ -8,25 +8,29 @@ import { Section } from '../../components/Section';
 import { usePriceList } from '../../context/PricesContext';
 import { useLocale } from '../../i18n';
 import { tripExtras } from '../../i18n/phrases';
-import { namesOf } from '../../lib/names';
+import type { Names } from '../../lib/names';
 import { layout } from '../../theme';
 import { PriceCaveats } from '../shared/PriceCaveats';
 import { useEstimateText } from '../shared/useEstimateText';
 import type { Priced } from './priced';
 
 /** The total, the trip that it is for, and how it is billed. */
-export function Summary({ row, trip }: Priced): ReactNode {
+export function Summary({ row, trip, names }: Priced & { names: Names }): ReactNode {
   const locale = useLocale();
   const { t, language } = locale;
   const list = usePriceList();
   const facts = [
     locale.duration(trip.durationMin),
     locale.km(trip.distanceKm),
-    ...tripExtras(locale, trip, namesOf(list, trip)),
+    ...tripExtras(locale, trip, names),
     labelOf(list.categoryLabels, row.vehicle.category, language),
     ...(row.vehicle.electric ? [t('detail.electric')] : []),
   ];
   const billing = billingName(row.option, language);
+  const sentences = [
+    t('detail.billedAs', { billing, plan: row.tariff.plan.source.name }),
+    t(`detail.activation.${activationOf(row.option) ?? 'unknown'}`),
+  ];
 
   return (
     <>
@@ -38,10 +42,7 @@ export function Summary({ row, trip }: Priced): ReactNode {
         <Badges badges={facts.map(text => ({ text }))} />
       </Section>
       <Section title={t('detail.billing')}>
-        <AppText>
-          {t('detail.billedAs', { billing, plan: row.tariff.plan.source.name })}
-          {row.available && ` ${t(`detail.activation.${activationOf(row.option) ?? 'unknown'}`)}`}
-        </AppText>
+        <AppText>{row.available ? sentences.join(' ') : billing}</AppText>
       </Section>
     </>
   );

@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import { Button, ButtonRow } from '../../components/Button';
 import { Divider } from '../../components/Card';
 import { Chip } from '../../components/Chip';
+import { Dock } from '../../components/Dock';
 import { Header } from '../../components/Header';
-import { Dock, Page, Screen } from '../../components/Screen';
+import { Page } from '../../components/Page';
+import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { showToast } from '../../components/Toasts';
 import { useJourneys } from '../../context/JourneysContext';
@@ -13,6 +15,7 @@ import { useLocale } from '../../i18n';
 import type { Journey } from '../../lib/journey';
 import type { StackProps } from '../../navigation/routes';
 import { layout } from '../../theme';
+import { FaultPointer } from '../calculator/FaultPointer';
 import { TripFields } from '../calculator/TripFields';
 import { useTripForm } from '../calculator/useTripForm';
 import { CategoryChips } from '../shared/CategoryChips';
@@ -75,6 +78,7 @@ function JourneyEditor({ journey }: { journey: Journey }): ReactNode {
         </Section>
       </Page>
       <Dock>
+        <FaultPointer faults={editor.faults} />
         <SaveProblem of={form.saving} />
         <ButtonRow>
           <Button variant="outlined" label={t('common.cancel')} onPress={() => setFinished(true)} />

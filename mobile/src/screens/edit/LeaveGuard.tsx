@@ -2,7 +2,8 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Sheet, SheetBody, type SheetHandle } from '../../components/Sheet';
+import { Sheet, type SheetHandle } from '../../components/Sheet';
+import { SheetBody } from '../../components/SheetBody';
 import { useLocale } from '../../i18n';
 import { useStack } from '../../navigation/routes';
 

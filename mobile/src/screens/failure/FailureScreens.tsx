@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Page, Screen } from '../../components/Screen';
+import { Page } from '../../components/Page';
+import { Screen } from '../../components/Screen';
 import { useLocale } from '../../i18n';
 import { useStack } from '../../navigation/routes';
 

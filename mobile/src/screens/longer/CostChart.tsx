@@ -3,20 +3,39 @@ import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
 import { useLocale } from '../../i18n';
-import { SERIES, TYPE, useColors } from '../../theme';
-import { chartGeometry, LABEL_HEIGHT } from './chartGeometry';
+import { seriesStyle, SIZE, SPACE, TYPE, useColors } from '../../theme';
+import { chartGeometry, gridAmounts, LABEL_HEIGHT } from './chartGeometry';
 
-/** Room for the amounts, the providers' names and the two durations. */
-const MARGIN = { top: 10, left: 54, right: 68, bottom: 24 };
+const MARGIN = { top: 10, bottom: 24 };
+const LONGEST_NAME = 11;
 const LEAST_PLOT_HEIGHT = 140;
 /** From the middle of a label to its baseline. */
 const BASELINE = 4;
+
+/** SVG can't measure text before drawing it, so this allows for wide characters. */
+function roomFor(labels: string[], characterWidth: number): number {
+  return SPACE.s + characterWidth * Math.max(...labels.map(label => label.length));
+}
+
+/** The text under the chart has the name in full. */
+function shortName(name: string): string {
+  return name.length > LONGEST_NAME ? `${name.slice(0, LONGEST_NAME - 1)}…` : name;
+}
 
 export const CostChart = memo(({ curves }: { curves: CostCurves }): ReactNode => {
   const { t, number, duration } = useLocale();
   const colors = useColors();
   const [outerWidth, setOuterWidth] = useState(0);
-  const width = outerWidth - MARGIN.left - MARGIN.right;
+  const left = roomFor(gridAmounts(curves).map(number), 7);
+  // The last duration is centred on the plot's edge, so half of it needs room too.
+  const right = Math.max(
+    SIZE.control,
+    roomFor(
+      curves.series.map(({ provider }) => shortName(provider.source.name)),
+      8,
+    ),
+  );
+  const width = outerWidth - left - right;
   const height = Math.max(LEAST_PLOT_HEIGHT, curves.series.length * LABEL_HEIGHT);
   const outerHeight = MARGIN.top + height + MARGIN.bottom;
   const { gridLines, lines, marks, endMin } = chartGeometry(curves, width, height);
@@ -31,7 +50,7 @@ export const CostChart = memo(({ curves }: { curves: CostCurves }): ReactNode =>
       {width > 0 && (
         <Svg width={outerWidth} height={outerHeight}>
           <G
-            transform={`translate(${MARGIN.left} ${MARGIN.top})`}
+            transform={`translate(${left} ${MARGIN.top})`}
             fontFamily={TYPE.small.fontFamily}
             fontSize={TYPE.badge.fontSize}
             fill={colors.muted}>
@@ -52,7 +71,7 @@ export const CostChart = memo(({ curves }: { curves: CostCurves }): ReactNode =>
               {duration(endMin)}
             </Text>
             {lines.map(({ id, name, path, end, labelY }, at) => {
-              const { color, dash } = SERIES[at % SERIES.length] ?? SERIES[0];
+              const { color, dash } = seriesStyle(at);
               const paint = colors[color];
               return (
                 <G key={id}>
@@ -64,7 +83,7 @@ export const CostChart = memo(({ curves }: { curves: CostCurves }): ReactNode =>
                     strokeDasharray={dash}
                   />
                   <Text x={end.x + 6} y={labelY + BASELINE} fill={paint}>
-                    {name}
+                    {shortName(name)}
                   </Text>
                 </G>
               );

@@ -1,4 +1,11 @@
-import { costCurves, extendTrip, TRIP_RANGES, type CostCurves, type Trip } from '@mennyi/pricing';
+import {
+  costCurves,
+  extendTrip,
+  simpleTrip,
+  TRIP_RANGES,
+  type CostCurves,
+  type Trip,
+} from '@mennyi/pricing';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText, Hint } from '../../components/AppText';
@@ -39,14 +46,17 @@ export function CostOverTime({ trip, filter, ...typed }: Props): ReactNode {
     return null;
   }
 
-  const leadSentence = ({ fromMin, provider }: CostCurves['leaders'][number]): string => {
-    const duration = locale.duration(fromMin);
+  const leadSentence = ({ fromMin, fromKm, provider }: CostCurves['leaders'][number]): string => {
+    const from = tripTitle(locale, simpleTrip(fromMin, fromKm));
     const key = fromMin === trip.durationMin ? 'longer.leadsNow' : 'longer.leadsFrom';
-    return t(provider ? key : 'longer.noneFrom', { duration, provider: provider?.source.name });
+    return t(provider ? key : 'longer.noneFrom', { trip: from, provider: provider?.source.name });
   };
 
   return (
     <Section title={t('longer.chart')}>
+      <Hint>
+        {t('longer.upTo', { trip: tripTitle(locale, extendTrip(trip, extraMin, extraKm)) })}
+      </Hint>
       <CostChart curves={curves} />
       <View>
         {curves.leaders.map(leader => (
@@ -56,9 +66,6 @@ export function CostOverTime({ trip, filter, ...typed }: Props): ReactNode {
         ))}
       </View>
       <View>
-        <Hint>
-          {t('longer.upTo', { trip: tripTitle(locale, extendTrip(trip, extraMin, extraKm)) })}
-        </Hint>
         {curves.series.map(({ provider: { source }, points }) => (
           <Hint key={source.id}>
             {`${source.name}: ${totalChange(locale, shown, points[0], points[points.length - 1])}`}

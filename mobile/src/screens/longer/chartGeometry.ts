@@ -22,6 +22,15 @@ function roundStep(span: number): number {
   return power * ([1, 2, 5].find(factor => factor * power >= rough) ?? 10);
 }
 
+/** Round amounts, ascending, from at most the lowest total to at least the highest. */
+export function gridAmounts({ series }: CostCurves): number[] {
+  const totals = series.flatMap(({ points }) => points.flatMap(({ totalHuf }) => totalHuf ?? []));
+  const step = roundStep(Math.max(...totals) - Math.min(...totals));
+  const low = Math.floor(Math.min(...totals) / step);
+  const steps = Math.max(Math.ceil(Math.max(...totals) / step) - low, 1);
+  return Array.from({ length: steps + 1 }, (_, at) => (low + at) * step);
+}
+
 /** Moves labels up and down, keeping their order, until none overlaps or leaves the plot. */
 function spreadLabels(lines: ChartGeometry['lines'], height: number): void {
   const topDown = [...lines].sort((a, b) => a.labelY - b.labelY);
@@ -36,15 +45,13 @@ function spreadLabels(lines: ChartGeometry['lines'], height: number): void {
 /** Where everything goes in a plot of this size, whose origin is its top left corner. */
 export function chartGeometry(curves: CostCurves, width: number, height: number): ChartGeometry {
   const all = curves.series.flatMap(({ points }) => points);
-  const totals = all.flatMap(({ totalHuf }) => totalHuf ?? []);
   const startMin = all[0]?.durationMin ?? 0;
   const endMin = all[all.length - 1]?.durationMin ?? 0;
-  const step = roundStep(Math.max(...totals) - Math.min(...totals));
-  const low = Math.floor(Math.min(...totals) / step);
-  const steps = Math.max(Math.ceil(Math.max(...totals) / step) - low, 1);
+  const amounts = gridAmounts(curves);
+  const [lowHuf, highHuf] = [Math.min(...amounts), Math.max(...amounts)];
   const place = (minutes: number, huf: number): Point => ({
     x: ((minutes - startMin) / (endMin - startMin)) * width,
-    y: (1 - (huf / step - low) / steps) * height,
+    y: ((highHuf - huf) / (highHuf - lowHuf)) * height,
   });
 
   const lines = curves.series.map(({ provider: { source }, points }) => {
@@ -64,10 +71,7 @@ export function chartGeometry(curves: CostCurves, width: number, height: number)
   return {
     endMin,
     lines,
-    gridLines: Array.from({ length: steps + 1 }, (_, at) => {
-      const huf = (low + at) * step;
-      return { huf, y: place(startMin, huf).y };
-    }),
+    gridLines: amounts.map(huf => ({ huf, y: place(startMin, huf).y })),
     marks: curves.leaders.flatMap(({ fromMin, totalHuf }) =>
       totalHuf === null ? [] : place(fromMin, totalHuf),
     ),

@@ -10,9 +10,10 @@ import { useMissing } from '../../hooks/useMissing';
 import { useLocale } from '../../i18n';
 import type { Journey } from '../../lib/journey';
 import { vehicleName } from '../../lib/names';
+import { typedTimes } from '../../lib/typed';
 import { layout } from '../../theme';
 import { SaveProblem } from '../shared/SaveProblem';
-import { TimesField, typedTimes } from '../shared/TimesField';
+import { TimesField } from '../shared/TimesField';
 
 interface Props {
   journey: Journey;

@@ -1,11 +1,11 @@
 import { foldName, type Vehicle } from '@mennyi/pricing';
 import { useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { FlatList } from 'react-native-actions-sheet';
 import { Hint } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CheckRow } from '../../components/CheckRow';
 import { Sheet, type SheetHandle } from '../../components/Sheet';
+import { SheetList } from '../../components/SheetBody';
 import { TextField } from '../../components/TextField';
 import { useLocale } from '../../i18n';
 import { vehicleName } from '../../lib/names';
@@ -60,11 +60,9 @@ export function CarsSheet({ vehicles, chosen, onChange, onClosed }: Props): Reac
           autoCapitalize="none"
         />
       </View>
-      <FlatList
+      <SheetList
         data={found}
         style={{ height }}
-        contentContainerStyle={layout.list}
-        keyboardShouldPersistTaps="handled"
         ListEmptyComponent={<Hint>{t('results.noCarFound')}</Hint>}
         renderItem={({ item }) => (
           <CheckRow

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { Problem } from '../../components/Notice';
+import { Problem } from '../../components/Problem';
 import { useJourneys } from '../../context/JourneysContext';
 import { usePriceList } from '../../context/PricesContext';
 import { useAttempt } from '../../hooks/useAttempt';

@@ -22,7 +22,7 @@ export function PlanHint(): ReactNode {
   return (
     <>
       <View style={[layout.row, styles.hint]}>
-        <View style={[layout.grow, layout.row, styles.words]}>
+        <View style={[layout.grow, layout.wrap, styles.words]}>
           <Hint style={layout.shrink}>{`${t('results.basicPlans')}\u00a0·`}</Hint>
           <TextLink label={t('results.choosePlans')} onPress={() => stack.navigate('Settings')} />
         </View>
@@ -39,5 +39,5 @@ export function PlanHint(): ReactNode {
 
 const styles = StyleSheet.create({
   hint: { gap: 0, marginRight: -SPACE.m, marginVertical: -SPACE.s },
-  words: { gap: SPACE.xs },
+  words: { columnGap: SPACE.xs },
 });

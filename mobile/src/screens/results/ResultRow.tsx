@@ -28,7 +28,10 @@ export const ResultRow = memo(({ row, results }: Props): ReactNode => {
     locale.t(isNarrowed(results.filter) ? 'results.cheapestShown' : 'results.cheapest');
 
   return (
-    <Touchable onPress={() => stack.navigate('Detail', { trip, vehicleId: row.vehicle.id })}>
+    <Touchable
+      onPress={() =>
+        stack.navigate('Detail', { trip, vehicleId: row.vehicle.id, names: results.names })
+      }>
       {title ? <HeroCard title={title} estimate={estimate} /> : <EstimateRow estimate={estimate} />}
     </Touchable>
   );

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button, ButtonRow } from '../../components/Button';
 import { Chip } from '../../components/Chip';
-import { Dock } from '../../components/Screen';
+import { Dock } from '../../components/Dock';
 import { useLocale } from '../../i18n';
 import type { TripInput } from '../../lib/journey';
 import { layout } from '../../theme';
@@ -31,7 +31,12 @@ export function ResultsDock({ input, trip, results, children }: Props): ReactNod
         {extension && (
           <View style={layout.row}>
             <AppText variant="strong" style={layout.grow}>
-              {`+${duration(extension.extraMin)} · +${km(extension.extraKm)}`}
+              {[
+                extension.extraMin > 0 && `+${duration(extension.extraMin)}`,
+                extension.extraKm > 0 && `+${km(extension.extraKm)}`,
+              ]
+                .filter(Boolean)
+                .join(' · ')}
             </AppText>
             <Chip label={t('common.clear')} icon="close" onPress={() => setExtension(null)} />
           </View>

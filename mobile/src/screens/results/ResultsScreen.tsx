@@ -2,16 +2,14 @@ import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
-import { Problem } from '../../components/Notice';
+import { Problem } from '../../components/Problem';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { useJourneys } from '../../context/JourneysContext';
 import { usePreferences } from '../../context/PreferencesContext';
-import { usePriceList } from '../../context/PricesContext';
 import { useLocale } from '../../i18n';
-import { tripExtras, tripTitle } from '../../i18n/phrases';
+import { tripTitle } from '../../i18n/phrases';
 import { tripOf } from '../../lib/journey';
-import { namesOf } from '../../lib/names';
 import type { StackProps } from '../../navigation/routes';
 import { layout } from '../../theme';
 import { SettingsButton } from '../shared/SettingsButton';
@@ -26,13 +24,12 @@ export function ResultsScreen({ navigation, route }: StackProps<'Results'>): Rea
   const { input, journeyId } = route.params;
   const locale = useLocale();
   const { t } = locale;
-  const list = usePriceList();
   const { sortBy } = usePreferences().preferences;
   const journey = useJourneys().journeys.find(({ id }) => id === journeyId);
   const trip = useMemo(() => tripOf(input), [input]);
-  const results = useResults(trip, journey?.categories);
+  const results = useResults(trip, journey);
   const { rows, hero, pricedTrip } = results;
-  const sharing = useShare();
+  const sharing = useShare(results.names);
 
   const items = useMemo(() => {
     const others = rows.filter(row => row !== hero);
@@ -43,13 +40,12 @@ export function ResultsScreen({ navigation, route }: StackProps<'Results'>): Rea
   const scroller = useRef<FlatList<ListItem>>(null);
   useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [pricedTrip]);
 
-  const extras = tripExtras(locale, trip, namesOf(list, trip, journey?.names));
   return (
     <Screen>
       <Header
         compact
         title={tripTitle(locale, trip)}
-        subtitle={(journey ? [journey.name, ...extras] : extras).join(' · ')}
+        subtitle={journey?.name}
         onBack={() => navigation.goBack()}
         action={
           <>
@@ -68,6 +64,8 @@ export function ResultsScreen({ navigation, route }: StackProps<'Results'>): Rea
         keyExtractor={item => item.row.vehicle.id}
         initialNumToRender={4}
         windowSize={11}
+        // On Android, clipping the header would take the open Cars sheet with it.
+        removeClippedSubviews={false}
         contentContainerStyle={layout.list}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={<ResultsTop results={results} journey={journey} />}

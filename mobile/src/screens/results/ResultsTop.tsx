@@ -1,14 +1,16 @@
 import { taxiFareHuf } from '@mennyi/pricing';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Hint } from '../../components/AppText';
+import { AppText, Hint } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { Notice, Problem } from '../../components/Notice';
+import { Notice } from '../../components/Notice';
+import { Problem } from '../../components/Problem';
 import { usePreparedList } from '../../context/PricesContext';
 import { useShownTotal } from '../../hooks/useShownTotal';
 import { useLocale } from '../../i18n';
+import { onlyCategories, tripExtras } from '../../i18n/phrases';
 import { isNarrowed, NO_FILTER } from '../../lib/filter';
 import type { Journey } from '../../lib/journey';
 import { useStack } from '../../navigation/routes';
@@ -54,13 +56,20 @@ interface Props {
 
 /** Everything above the list of the other cars. */
 export function ResultsTop({ results, journey }: Props): ReactNode {
-  const { t, huf } = useLocale();
+  const locale = useLocale();
+  const { t, huf } = locale;
   const list = usePreparedList();
   const shown = useShownTotal();
   const taxiHuf = taxiFareHuf(list, results.pricedTrip);
+  // A journey's category is named here, since its chip may be scrolled out of sight.
+  const extras = [
+    ...tripExtras(locale, results.pricedTrip, results.names),
+    ...(journey ? onlyCategories(locale, list.source, results.filter.categories) : []),
+  ];
   return (
     <View style={layout.stack}>
       <View style={layout.tight}>
+        {extras.length > 0 && <AppText variant="small">{extras.join(' · ')}</AppText>}
         <Hint>{t('results.source', { version: list.source.version })}</Hint>
         <PriceCaveats />
         {journey && <JourneyRecalculation journey={journey} />}

@@ -29,10 +29,10 @@ export function compare(row: Row, results: Results, locale: Locale, shown: Shown
     const { text } = priceGap(locale, total - shown(hero.totalHuf));
     return { difference: { text, tone: 'muted' }, badges: [] };
   }
-  const next = rows.find(other => other.available && shown(other.totalHuf) > total);
-  const text =
-    next && locale.t('results.belowNext', { amount: locale.huf(shown(next.totalHuf) - total) });
-  return { difference: text ? { text, tone: 'saving' } : undefined, badges: [] };
+  const next = rows[1];
+  const leadHuf = next?.available ? shown(next.totalHuf) - total : 0;
+  const text = locale.t('results.belowNext', { amount: locale.huf(leadHuf) });
+  return { difference: leadHuf > 0 ? { text, tone: 'saving' } : undefined, badges: [] };
 }
 
 function changesSince(earlier: Row, row: Row, { hero, before }: Results, locale: Locale): Badge[] {

@@ -3,6 +3,8 @@ import { useMemo, useState } from 'react';
 import { usePreparedList } from '../../context/PricesContext';
 import { useEstimates } from '../../hooks/useEstimates';
 import { NO_FILTER, passes, type Filter } from '../../lib/filter';
+import type { Journey } from '../../lib/journey';
+import { namesOf, type Names } from '../../lib/names';
 
 export interface Extension {
   extraMin: number;
@@ -12,6 +14,8 @@ export interface Extension {
 export interface Results {
   /** The longer trip while one is compared, else the trip itself. */
   pricedTrip: Trip;
+  /** Of the trip's zone and providers, even where they have left the list. */
+  names: Names;
   /** What the filter lets through, ranked for `pricedTrip`. */
   rows: Row[];
   hero: Row | null;
@@ -25,14 +29,18 @@ export interface Results {
   setExtension: (extension: Extension | null) => void;
 }
 
-export function useResults(trip: Trip, categories: string[] = []): Results {
+export function useResults(trip: Trip, journey: Journey | undefined): Results {
   const list = usePreparedList();
-  const [chosen, setFilter] = useState<Filter>({ ...NO_FILTER, categories });
+  const [chosen, setFilter] = useState<Filter>({
+    ...NO_FILTER,
+    categories: journey?.categories ?? [],
+  });
   const [extension, setExtension] = useState<Extension | null>(null);
   const longerTrip = useMemo(
     () => extension && extendTrip(trip, extension.extraMin, extension.extraKm),
     [trip, extension],
   );
+  const remembered = journey?.names;
   const tripRows = useEstimates(trip);
   const longerRows = useEstimates(longerTrip);
 
@@ -49,6 +57,7 @@ export function useResults(trip: Trip, categories: string[] = []): Results {
     const rows = shown(longerTrip ? longerRows : tripRows);
     return {
       pricedTrip: longerTrip ?? trip,
+      names: namesOf(list.source, trip, remembered),
       rows,
       hero: cheapestRow(rows),
       before: longerTrip && new Map(shown(tripRows).map(row => [row.vehicle, row])),
@@ -58,5 +67,5 @@ export function useResults(trip: Trip, categories: string[] = []): Results {
       extension,
       setExtension,
     };
-  }, [list, trip, tripRows, longerTrip, longerRows, chosen, extension]);
+  }, [list, remembered, trip, tripRows, longerTrip, longerRows, chosen, extension]);
 }

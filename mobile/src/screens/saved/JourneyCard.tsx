@@ -8,9 +8,9 @@ import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../i18n';
 import type { Journey } from '../../lib/journey';
-import { layout, SPACE } from '../../theme';
-import { JourneyFacts } from './JourneyFacts';
+import { layout, SCALE_LIMIT, SPACE } from '../../theme';
 import { JOURNEY_ACTIONS, type JourneyAction } from './journeyActions';
+import { JourneyFacts } from './JourneyFacts';
 
 interface Props {
   journey: Journey;
@@ -40,7 +40,7 @@ export function JourneyCard({ journey, onAction }: Props): ReactNode {
               onAction(name, journey);
             }}>
             <Icon name={icon} tone={tone} />
-            <AppText variant="badge" tone={tone} maxFontSizeMultiplier={1.2}>
+            <AppText variant="badge" tone={tone} maxFontSizeMultiplier={SCALE_LIMIT}>
               {t(`saved.${name}`)}
             </AppText>
           </Touchable>

@@ -2,10 +2,12 @@ import { useRef, useState, type ReactNode } from 'react';
 import { ActionRow } from '../../components/ActionRow';
 import { AppText } from '../../components/AppText';
 import { Button, ButtonRow } from '../../components/Button';
-import { Sheet, SheetBody, type SheetHandle } from '../../components/Sheet';
+import { Sheet, type SheetHandle } from '../../components/Sheet';
+import { SheetBody } from '../../components/SheetBody';
 import { showToast } from '../../components/Toasts';
 import { useJourneys } from '../../context/JourneysContext';
 import { isSpent, useAttempt } from '../../hooks/useAttempt';
+import { useSettled } from '../../hooks/useSettled';
 import { useLocale } from '../../i18n';
 import type { Journey } from '../../lib/journey';
 import { SaveProblem } from '../shared/SaveProblem';
@@ -24,6 +26,7 @@ export function JourneySheet({ journey, startAt, onEdit, onClosed }: Props): Rea
   const { remove } = useJourneys();
   const sheet = useRef<SheetHandle>(null);
   const [asking, setAsking] = useState(startAt === 'delete');
+  const settled = useSettled(asking);
   const deletion = useAttempt();
 
   const choose = { edit: () => sheet.current?.close(onEdit), delete: () => setAsking(true) };
@@ -42,7 +45,7 @@ export function JourneySheet({ journey, startAt, onEdit, onClosed }: Props): Rea
           <>
             <AppText>{t('saved.deleteText')}</AppText>
             <SaveProblem of={deletion} />
-            <ButtonRow>
+            <ButtonRow inert={!settled}>
               <Button
                 variant="outlined"
                 label={t('common.cancel')}

@@ -1,9 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { ActionRow } from '../../components/ActionRow';
+import { BottomSpace } from '../../components/Dock';
 import { Header } from '../../components/Header';
-import { Problem } from '../../components/Notice';
-import { BottomSpace, Page, Screen } from '../../components/Screen';
+import { Page } from '../../components/Page';
+import { Problem } from '../../components/Problem';
+import { Screen } from '../../components/Screen';
 import { TextLink } from '../../components/TextLink';
 import { useJourneys } from '../../context/JourneysContext';
 import { useLocale } from '../../i18n';

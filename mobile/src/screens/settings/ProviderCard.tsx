@@ -6,7 +6,7 @@ import { Card, Divider } from '../../components/Card';
 import { CheckRow } from '../../components/CheckRow';
 import { Chip } from '../../components/Chip';
 import { Monogram } from '../../components/Monogram';
-import { Problem } from '../../components/Notice';
+import { Problem } from '../../components/Problem';
 import { SwitchRow } from '../../components/SwitchRow';
 import { usePriceList } from '../../context/PricesContext';
 import { useProfile } from '../../hooks/useEstimates';

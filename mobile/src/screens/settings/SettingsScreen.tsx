@@ -1,8 +1,10 @@
 import { enabledProviders } from '@mennyi/pricing';
 import type { ReactNode } from 'react';
+import { BottomSpace, Dock } from '../../components/Dock';
 import { Header } from '../../components/Header';
-import { Problem } from '../../components/Notice';
-import { BottomSpace, Dock, Page, Screen } from '../../components/Screen';
+import { Page } from '../../components/Page';
+import { Problem } from '../../components/Problem';
+import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { TextLink } from '../../components/TextLink';
 import { usePreferences } from '../../context/PreferencesContext';

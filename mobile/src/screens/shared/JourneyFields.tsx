@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { View, type TextInputProps } from 'react-native';
+import { View } from 'react-native';
 import { Hint } from '../../components/AppText';
-import { Problem } from '../../components/Notice';
-import { TextField } from '../../components/TextField';
+import { Problem } from '../../components/Problem';
+import { TextField, type TextFieldProps } from '../../components/TextField';
 import { useLocale } from '../../i18n';
 import { MAX_NAME_LENGTH, nameLength } from '../../lib/journey';
 import { layout } from '../../theme';
 import { TimesField } from './TimesField';
 import type { JourneyForm } from './useJourneyForm';
 
-interface Props extends Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> {
+interface Props extends Pick<TextFieldProps, 'ref' | 'autoFocus' | 'onSubmitEditing'> {
   form: JourneyForm;
 }
 

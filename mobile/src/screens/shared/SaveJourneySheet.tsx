@@ -1,7 +1,9 @@
 import { useRef, type ReactNode } from 'react';
+import { Platform, type TextInput } from 'react-native';
 import { Badges } from '../../components/Badges';
 import { Button } from '../../components/Button';
-import { Sheet, SheetBody, type SheetHandle } from '../../components/Sheet';
+import { Sheet, type SheetHandle } from '../../components/Sheet';
+import { SheetBody } from '../../components/SheetBody';
 import { showToast } from '../../components/Toasts';
 import { usePriceList } from '../../context/PricesContext';
 import { useLocale } from '../../i18n';
@@ -22,6 +24,7 @@ export function SaveJourneySheet({ input, categories = [], onClosed }: Props): R
   const { t } = locale;
   const list = usePriceList();
   const sheet = useRef<SheetHandle>(null);
+  const nameField = useRef<TextInput>(null);
   const form = useJourneyForm();
   const facts = [tripTitle(locale, input.trip), ...onlyCategories(locale, list, categories)];
 
@@ -32,12 +35,20 @@ export function SaveJourneySheet({ input, categories = [], onClosed }: Props): R
     <Sheet
       ref={sheet}
       title={t('journey.save')}
+      holdsTyping={form.name !== ''}
+      // A phone can focus the field only now; a browser has not even drawn it yet.
+      onOpen={() => nameField.current?.focus()}
       onClosed={onClosed}
       actions={<Button label={t('journey.confirm')} onPress={save} />}>
       <SheetBody>
         <SaveProblem of={form.saving} />
         <Badges badges={facts.map(text => ({ text }))} />
-        <JourneyFields form={form} autoFocus onSubmitEditing={save} />
+        <JourneyFields
+          form={form}
+          ref={nameField}
+          autoFocus={Platform.OS === 'web'}
+          onSubmitEditing={save}
+        />
       </SheetBody>
     </Sheet>
   );

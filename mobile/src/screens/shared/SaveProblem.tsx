@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Problem } from '../../components/Notice';
+import { Problem } from '../../components/Problem';
 import type { Attempt } from '../../hooks/useAttempt';
 import { useLocale } from '../../i18n';
 

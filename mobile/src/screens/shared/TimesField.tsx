@@ -1,19 +1,15 @@
 import { TRIP_RANGES } from '@mennyi/pricing';
 import type { ReactNode } from 'react';
-import { Problem } from '../../components/Notice';
+import { Problem } from '../../components/Problem';
 import { Stepper } from '../../components/Stepper';
 import { useLocale } from '../../i18n';
-import { typedNumber } from '../../lib/typed';
+import { typedTimes } from '../../lib/typed';
 
 interface Props {
   value: string;
   onChange: (text: string) => void;
   /** The journey's name, where several fields share a screen. */
   about?: string;
-}
-
-export function typedTimes(text: string): number | null {
-  return typedNumber(text, TRIP_RANGES.timesPerMonth, 0);
 }
 
 export function TimesField({ value, onChange, about }: Props): ReactNode {

@@ -13,7 +13,7 @@ import {
   type TripInput,
 } from '../../lib/journey';
 import { namesOf } from '../../lib/names';
-import { typedTimes } from './TimesField';
+import { typedTimes } from '../../lib/typed';
 
 export interface JourneyForm {
   name: string;

@@ -5,7 +5,7 @@ import { useAttempt } from '../../hooks/useAttempt';
 import { useShownTotal } from '../../hooks/useShownTotal';
 import { useLocale } from '../../i18n';
 import { activationNeeded, offerTerms, tripSummary } from '../../i18n/phrases';
-import { vehicleName } from '../../lib/names';
+import { vehicleName, type Names } from '../../lib/names';
 import { linkTo } from '../../lib/tripLink';
 
 const SHARED_ROWS = 3;
@@ -16,7 +16,7 @@ interface Sharing {
   problem: string | undefined;
 }
 
-export function useShare(): Sharing {
+export function useShare(names: Names): Sharing {
   const locale = useLocale();
   const { t, huf } = locale;
   const list = usePriceList();
@@ -30,10 +30,11 @@ export function useShare(): Sharing {
 
   const share: Sharing['share'] = (trip, rows, opened) => {
     const lines = [
-      t('share.heading', { trip: tripSummary(locale, list, trip) }),
+      t('share.heading', { trip: tripSummary(locale, list, trip, names) }),
       ...rows
         .filter((row, at) => row.available && (at < SHARED_ROWS || row === opened))
         .map(lineOf),
+      ...(rows.some(row => row.available) ? [] : [t('common.noCar')]),
       t('settings.estimates'),
       ...(list.sample ? [t('common.sample')] : []),
       t('share.link', { link: linkTo(trip) }),

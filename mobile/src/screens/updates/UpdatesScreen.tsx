@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { Hint } from '../../components/AppText';
 import { Button, ButtonRow } from '../../components/Button';
+import { Dock } from '../../components/Dock';
 import { Header } from '../../components/Header';
-import { Problem } from '../../components/Notice';
-import { Dock, Page, Screen } from '../../components/Screen';
+import { Page } from '../../components/Page';
+import { Problem } from '../../components/Problem';
+import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/Toasts';
 import { usePriceList, useUpdates } from '../../context/PricesContext';
+import { useSettled } from '../../hooks/useSettled';
 import { useLocale } from '../../i18n';
 import { SettingsButton } from '../shared/SettingsButton';
 import { Review } from './Review';
@@ -15,6 +18,7 @@ export function UpdatesScreen(): ReactNode {
   const { t } = useLocale();
   const { version } = usePriceList();
   const { pending, problem, checking, applying, check, apply } = useUpdates();
+  const settled = useSettled(pending?.version);
   const applyFailed = problem === 'applyFailed';
 
   const install = async (): Promise<void> => {
@@ -36,7 +40,7 @@ export function UpdatesScreen(): ReactNode {
       <Dock>
         {applyFailed && <Problem text={t('updates.applyFailed', { version })} />}
         {pending && !applyFailed && <Hint centred>{t('updates.afterApply')}</Hint>}
-        <ButtonRow>
+        <ButtonRow inert={pending !== null && !settled}>
           <Button
             variant={pending ? 'outlined' : 'primary'}
             label={t('updates.check')}
