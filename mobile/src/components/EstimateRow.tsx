@@ -29,7 +29,10 @@ export function EstimateRow({ estimate }: { estimate: EstimateText }): ReactNode
         <Monogram name={provider} tone={tone} />
         <View style={layout.grow}>
           <View style={layout.priced}>
-            <AppText variant="strong" tone={tone} style={layout.pricedWords}>
+            <AppText
+              variant="strong"
+              tone={tone}
+              style={[layout.pricedWords, before !== undefined && styles.wholeName]}>
               {model}
             </AppText>
             <AppText variant="large" tone={tone} style={styles.figure}>
@@ -47,7 +50,7 @@ export function EstimateRow({ estimate }: { estimate: EstimateText }): ReactNode
           </View>
         </View>
       </View>
-      <Badges badges={badges} />
+      <Badges quiet badges={badges} />
     </Card>
   );
 }
@@ -55,5 +58,6 @@ export function EstimateRow({ estimate }: { estimate: EstimateText }): ReactNode
 const styles = StyleSheet.create({
   card: { gap: SPACE.s, paddingVertical: SPACE.m },
   top: { alignItems: 'flex-start' },
+  wholeName: { flexBasis: 'auto' },
   figure: { flexShrink: 1, textAlign: 'right' },
 });

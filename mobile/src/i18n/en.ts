@@ -263,7 +263,7 @@ export const en = {
   },
   month: {
     title: 'My month',
-    invitation: 'See which plans are worth their fee',
+    invitation: 'Which plans are worth it?',
     emptyHint: 'Say how many times a month you make each journey, and see which plans cost least.',
     today: 'A month with your plans today',
     parts: 'Journeys {{trips}} + monthly fees {{fees}}',

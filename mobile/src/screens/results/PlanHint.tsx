@@ -22,9 +22,11 @@ export function PlanHint(): ReactNode {
   return (
     <>
       <View style={[layout.row, styles.hint]}>
-        <View style={[layout.grow, layout.wrap, styles.words]}>
+        <View style={[layout.grow, layout.row, layout.tight]}>
           <Hint style={layout.shrink}>{`${t('results.basicPlans')}\u00a0·`}</Hint>
-          <TextLink label={t('results.choosePlans')} onPress={() => stack.navigate('Settings')} />
+          <View style={styles.link}>
+            <TextLink label={t('results.choosePlans')} onPress={() => stack.navigate('Settings')} />
+          </View>
         </View>
         <IconButton
           icon="close"
@@ -39,5 +41,5 @@ export function PlanHint(): ReactNode {
 
 const styles = StyleSheet.create({
   hint: { gap: 0, marginRight: -SPACE.m, marginVertical: -SPACE.s },
-  words: { columnGap: SPACE.xs },
+  link: { maxWidth: '55%' },
 });
