@@ -12,7 +12,7 @@ import { layout } from '../../theme';
 
 const LICENCES = {
   'SIL Open Font License 1.1': 'Geist, © 2023 Vercel, in collaboration with basement.studio',
-  'Apache License 2.0': 'Material Design Icons, © Pictogrammers',
+  'Apache License 2.0': 'Material Design Icons, © Pictogrammers; crc-32, © SheetJS',
   'MIT License':
     'React, React Native, Hermes, React Navigation, Reanimated, Worklets, Gesture Handler, ' +
     'Screens, Safe Area Context, SVG, Async Storage, NetInfo, Vector Icons, Actions Sheet, ' +
