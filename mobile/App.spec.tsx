@@ -81,6 +81,7 @@ it('keeps a journey that could not be deleted', async () => {
   fireEvent(screen.getByText('Airport run'), 'accessibilityAction', {
     nativeEvent: { actionName: 'delete' },
   });
+  await settle();
   failWrites();
   await tap('Delete');
   expect(screen.getByText(SAVE_FAILED)).toBeOnTheScreen();
