@@ -11,12 +11,14 @@ interface Props extends PressableProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function pressFeedback({ pressed }: { pressed: boolean }): StyleProp<ViewStyle> {
-  return pressed && styles.pressed;
-}
-
 export function Touchable({ style, ...rest }: Props): ReactNode {
-  return <Pressable role="button" style={state => [style, pressFeedback(state)]} {...rest} />;
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...rest}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

@@ -16,7 +16,7 @@ const note = nest('object', 'Note', 'Megjegyzés', {
   hu: field('text', 'Note in Hungarian', 'Megjegyzés'),
 });
 
-export const LABEL_FIELDS = {
+const LABEL_FIELDS = {
   id: field('id', 'Key', 'Kulcs'),
   en: field('text', 'English name', 'Angol elnevezés'),
   hu: field('text', 'Hungarian name', 'Elnevezés'),

@@ -43,7 +43,7 @@ export function formatTyped(value: number, language: Language): string {
   return String(value).replace('.', DECIMAL_MARK[language]);
 }
 
-export function formatQuantity(value: number, unit: string, language: Language): string {
+function formatQuantity(value: number, unit: string, language: Language): string {
   return formatNumber(value, language) + SPACE + unit;
 }
 

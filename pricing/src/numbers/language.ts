@@ -1,6 +1,4 @@
-export const LANGUAGES = ['en', 'hu'] as const;
-
-export type Language = (typeof LANGUAGES)[number];
+export type Language = 'en' | 'hu';
 
 /** One phrase in every language. */
 export type Words = Record<Language, string>;
