@@ -27,6 +27,10 @@ export class Phone {
 
   /** Starts the app, or restarts it. With a `mennyi://` link, as if that had been tapped. */
   async launch(link = 'mennyi://'): Promise<void> {
+    if (this.page.url().startsWith(APP_URL)) {
+      // Nobody closes an app within the milliseconds that its last write takes.
+      await this.page.waitForTimeout(750);
+    }
     await this.page.goto(link.replace('mennyi:/', APP_URL));
   }
 
