@@ -1,9 +1,9 @@
 import type { PreparedList, PreparedProvider, Vehicle } from '../estimate/prepared';
 import { enabledProviders, type Profile } from '../estimate/profile';
 import { servesEndZone } from '../estimate/rank';
-import type { Trip } from '../schema/trip';
+import type { Extension, Trip } from '../schema/trip';
 import { usableTariffs } from './plans';
-import { sampleGrowth, type Extension } from './sampleGrowth';
+import { sampleGrowth } from './sampleGrowth';
 
 export interface CostCurves {
   /** The same ascending durations in each. A null total means that the provider has no car. */

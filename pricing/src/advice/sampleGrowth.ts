@@ -1,5 +1,5 @@
 import type { PreparedTariff } from '../estimate/prepared';
-import { extendTrip, type Trip } from '../schema/trip';
+import { extendTrip, type Extension, type Trip } from '../schema/trip';
 import { atNewLeader, atStepsAndBends, whereRivalsMayLead, type Splitter } from './splitters';
 import { sampleAfter, unpriced, type Sample } from './standings';
 
@@ -7,11 +7,6 @@ import { sampleAfter, unpriced, type Sample } from './standings';
 const MAX_DRAWN = 200;
 /** Rivals that run neck and neck for days would otherwise be priced at every minute. */
 const MAX_PRICED = 1_000;
-
-export interface Extension {
-  extraMin: number;
-  extraKm: number;
-}
 
 /** A growing trip, priced at even gaps, around steps and bends, and where the lead changes. */
 export function sampleGrowth(

@@ -10,7 +10,7 @@ import {
   ZONE_FIELDS,
 } from '../fields/tables';
 import type { Words } from '../numbers/language';
-import { defaultPlans } from '../schema/identity';
+import { defaultPlans, distinctVignettes } from '../schema/identity';
 import type { DraftList, Plan, Provider, Tariff, Vignette } from '../schema/priceList';
 
 /** A list as a tree in which everything is found by id, so that order means nothing. */
@@ -82,10 +82,9 @@ function outlineTariff(tariff: Tariff): Outline {
   ]);
 }
 
-/** Vignettes have no id. They are known by their days, and of two alike only the cheaper counts. */
 function outlineVignettes(vignettes: Vignette[] = []): Outline[] {
-  const dearestFirst = [...vignettes].sort((a, b) => b.priceHuf - a.priceHuf);
-  return [...new Map(dearestFirst.map(one => [one.days, one]))].map(([days, vignette]) => {
+  return distinctVignettes(vignettes).map(vignette => {
+    const { days } = vignette;
     const name = { en: `${days}-day vignette`, hu: `${days} napos matrica` };
     return outline(`vignettes/${days}`, name, vignette, VIGNETTE_FIELDS, 'priceHuf');
   });

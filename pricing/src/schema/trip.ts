@@ -47,6 +47,11 @@ export function simpleTrip(durationMin: number, distanceKm: number): Trip {
   };
 }
 
+export interface Extension {
+  extraMin: number;
+  extraKm: number;
+}
+
 /** The same trip with more driving, or with less for negative amounts. */
 export function extendTrip(trip: Trip, extraMin: number, extraKm: number): Trip {
   const durationMin = trip.durationMin + extraMin;

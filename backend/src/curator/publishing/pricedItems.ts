@@ -1,4 +1,5 @@
 import {
+  distinctVignettes,
   foldName,
   formatDuration,
   LIST_FIELDS,
@@ -97,17 +98,16 @@ function ofTariff(parent: Identity, tariff: Tariff, onSale: Vignette[]): PricedI
   ];
 }
 
-/** Vignettes are known by their days, and of two alike only the cheaper is ever charged. */
 function ofVignettes(parent: Identity, own: Vignette[], otherwise: Vignette[]): PricedItem[] {
-  const applying = [...(own.length > 0 ? own : otherwise)].sort((a, b) => b.priceHuf - a.priceHuf);
-  return [...new Map(applying.map(one => [`${one.days}-day vignette`, one]))].map(
-    ([name, one]) => ({
+  return distinctVignettes(own.length > 0 ? own : otherwise).map(one => {
+    const name = `${one.days}-day vignette`;
+    return {
       ...within(parent, [name], [name]),
       fields: VIGNETTE_FIELDS,
       stated: own.length > 0 ? one : {},
       inherited: one,
-    }),
-  );
+    };
+  });
 }
 
 function named(parent: Identity, kind: string, item: { id: string; name: string }): Identity {

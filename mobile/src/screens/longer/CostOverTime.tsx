@@ -4,6 +4,7 @@ import {
   simpleTrip,
   TRIP_RANGES,
   type CostCurves,
+  type Extension,
   type Trip,
 } from '@mennyi/pricing';
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
@@ -16,7 +17,6 @@ import { useShownTotal } from '../../hooks/useShownTotal';
 import { useLocale } from '../../i18n';
 import { totalChange, tripTitle } from '../../i18n/phrases';
 import { passes, type Filter } from '../../lib/filter';
-import type { Extension } from '../results/useResults';
 import { PriceCaveats } from '../shared/PriceCaveats';
 import { CostChart } from './CostChart';
 

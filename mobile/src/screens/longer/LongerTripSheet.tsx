@@ -1,4 +1,10 @@
-import { formatTyped, MINUTES_PER_DAY, TRIP_RANGES, type Trip } from '@mennyi/pricing';
+import {
+  formatTyped,
+  MINUTES_PER_DAY,
+  TRIP_RANGES,
+  type Extension,
+  type Trip,
+} from '@mennyi/pricing';
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -11,7 +17,6 @@ import { useLocale } from '../../i18n';
 import type { Filter } from '../../lib/filter';
 import { typedNumber } from '../../lib/typed';
 import { layout } from '../../theme';
-import type { Extension } from '../results/useResults';
 import { CostOverTime } from './CostOverTime';
 
 const FIELDS = [

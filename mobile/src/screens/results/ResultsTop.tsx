@@ -72,7 +72,7 @@ export function ResultsTop({ results, journey }: Props): ReactNode {
         {extras.length > 0 && <AppText variant="small">{extras.join(' · ')}</AppText>}
         <Hint>{t('results.source', { version: list.source.version })}</Hint>
         <PriceCaveats />
-        {journey && <JourneyRecalculation journey={journey} />}
+        {journey && <JourneyRecalculation journey={journey} rows={results.tripRows} />}
       </View>
       {results.vehicles.length > 0 && <FilterChips results={results} />}
       {results.hero && <PlanHint />}

@@ -1,4 +1,11 @@
-import { cheapestRow, extendTrip, type Row, type Trip, type Vehicle } from '@mennyi/pricing';
+import {
+  cheapestRow,
+  extendTrip,
+  type Extension,
+  type Row,
+  type Trip,
+  type Vehicle,
+} from '@mennyi/pricing';
 import { useMemo, useState } from 'react';
 import { usePreparedList } from '../../context/PricesContext';
 import { useEstimates } from '../../hooks/useEstimates';
@@ -6,16 +13,13 @@ import { NO_FILTER, passes, type Filter } from '../../lib/filter';
 import type { Journey } from '../../lib/journey';
 import { namesOf, type Names } from '../../lib/names';
 
-export interface Extension {
-  extraMin: number;
-  extraKm: number;
-}
-
 export interface Results {
   /** The longer trip while one is compared, else the trip itself. */
   pricedTrip: Trip;
   /** Of the trip's zone and providers, even where they have left the list. */
   names: Names;
+  /** The trip itself, unfiltered. */
+  tripRows: Row[];
   /** What the filter lets through, ranked for `pricedTrip`. */
   rows: Row[];
   hero: Row | null;
@@ -58,6 +62,7 @@ export function useResults(trip: Trip, journey: Journey | undefined): Results {
     return {
       pricedTrip: longerTrip ?? trip,
       names: namesOf(list.source, trip, remembered),
+      tripRows,
       rows,
       hero: cheapestRow(rows),
       before: longerTrip && new Map(shown(tripRows).map(row => [row.vehicle, row])),
